@@ -1,0 +1,19 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+
+import Page from '@/components/pages/Page';
+import ImportChoices from '@/components/settings/ImportChoices';
+import { useDisplay } from '@/hooks/useDisplay';
+import type { Routes } from '@/lib/routes';
+
+export default function ImportConfirmScreen({
+  route
+}: StackScreenProps<Routes, 'ImportConfirm'>): ReactElement {
+  const { t } = useDisplay();
+
+  return (
+    <Page title={t('settings.import')}>
+      <ImportChoices plans={route.params.plans} />
+    </Page>
+  );
+}

@@ -1,0 +1,58 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { type ReactElement, useState } from 'react';
+
+import { useBackAction } from '@/hooks/useBackAction';
+import { useDisplay } from '@/hooks/useDisplay';
+import type { Routes } from '@/lib/routes';
+
+import DayPlansScreen from './DayPlansScreen';
+import HomeScreen from './HomeScreen';
+import ImportConfirmScreen from './ImportConfirmScreen';
+import PaywallScreen from './PaywallScreen';
+import PlanDetailScreen from './PlanDetailScreen';
+import PlanEditorScreen from './PlanEditorScreen';
+import SettingsScreen from './SettingsScreen';
+import ShareScreen from './ShareScreen';
+
+const Stack = createStackNavigator<Routes>();
+
+// Without `flex`, a browser scrolls the page in place of the lists.
+const PAGE: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
+
+// A sheet brings its own motion and swipe.
+const SHEET: StackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  gestureEnabled: false
+};
+
+export default function Navigator(): ReactElement {
+  const container = useNavigationContainerRef<Routes>();
+  const { reducesMotion } = useDisplay();
+
+  const [canGoBack, setCanGoBack] = useState(false);
+
+  useBackAction(canGoBack, () => container.goBack());
+
+  return (
+    <NavigationContainer
+      ref={container}
+      documentTitle={{ enabled: false }}
+      onStateChange={() => setCanGoBack(container.canGoBack())}
+    >
+      <Stack.Navigator screenOptions={reducesMotion ? { ...PAGE, animation: 'none' } : PAGE}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="ImportConfirm" component={ImportConfirmScreen} />
+        <Stack.Screen name="Share" component={ShareScreen} />
+        <Stack.Group screenOptions={SHEET}>
+          <Stack.Screen name="PlanEditor" component={PlanEditorScreen} />
+          <Stack.Screen name="PlanDetail" component={PlanDetailScreen} />
+          <Stack.Screen name="DayPlans" component={DayPlansScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

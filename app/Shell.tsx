@@ -1,0 +1,28 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import Confirmation from '@/components/messages/Confirmation';
+import Toast from '@/components/messages/Toast';
+import CrashBoundary from '@/components/pages/CrashBoundary';
+import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import { useDisplay } from '@/hooks/useDisplay';
+
+import Navigator from './Navigator';
+
+/** What surrounds every screen. */
+export default function Shell(): ReactElement {
+  const { palette, theme } = useDisplay();
+  useAppLifecycle();
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
+      <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
+      <CrashBoundary>
+        <Navigator />
+      </CrashBoundary>
+      <Confirmation />
+      <Toast />
+    </GestureHandlerRootView>
+  );
+}

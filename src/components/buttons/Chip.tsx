@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { type PressableProps, View } from 'react-native';
+
+import type { IconName } from '@/lib/theme';
+
+import Glyph from '../text/Glyph';
+import Typography from '../text/Typography';
+import Touchable from './Touchable';
+
+type ChipProps = Omit<PressableProps, 'children'> & {
+  text: string;
+  icon?: IconName;
+  colors: { fill: string; ink: string; border?: string; icon?: string };
+  maxScale?: number;
+};
+
+/** A pill that looks slimmer than the 44 points that it takes touches on. */
+export default function Chip({ text, icon, colors, maxScale, ...rest }: ChipProps): ReactElement {
+  return (
+    <Touchable className="h-11 justify-center" {...rest}>
+      <View
+        className="h-9 flex-row items-center justify-center gap-1 rounded-full border px-2.5"
+        style={{ backgroundColor: colors.fill, borderColor: colors.border ?? colors.fill }}
+      >
+        {icon && <Glyph name={icon} size={16} color={colors.icon ?? colors.ink} />}
+        <Typography variant="control" maxScale={maxScale} style={{ color: colors.ink }}>
+          {text}
+        </Typography>
+      </View>
+    </Touchable>
+  );
+}

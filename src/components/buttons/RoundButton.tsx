@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { useDisplay } from '@/hooks/useDisplay';
+import type { IconName } from '@/lib/theme';
+
+import Glyph from '../text/Glyph';
+import Touchable from './Touchable';
+
+type RoundButtonProps = {
+  icon: IconName;
+  label: string;
+  testID: string;
+  look?: 'raised' | 'primary' | 'bare';
+  disabled?: boolean;
+  onPress: () => void;
+};
+
+export default function RoundButton(props: RoundButtonProps): ReactElement {
+  const { icon, label, look = 'raised', ...rest } = props;
+  const { palette } = useDisplay();
+
+  const [backgroundColor, color] = {
+    raised: [palette.group, palette.text],
+    primary: [palette.accent, palette.onAccent],
+    bare: ['transparent', props.disabled ? palette.hairline : palette.second]
+  }[look];
+
+  return (
+    <Touchable
+      aria-label={label}
+      className="h-11 w-11 items-center justify-center rounded-full"
+      style={{ backgroundColor }}
+      {...rest}
+    >
+      <Glyph name={icon} size={look === 'bare' ? 28 : 24} color={color} />
+    </Touchable>
+  );
+}

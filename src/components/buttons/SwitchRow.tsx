@@ -1,0 +1,52 @@
+import { MotiView } from 'moti';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useDisplay } from '@/hooks/useDisplay';
+
+import Glyph from '../text/Glyph';
+import Typography from '../text/Typography';
+import Touchable from './Touchable';
+
+type SwitchRowProps = {
+  text: string;
+  testID: string;
+  isOn: boolean;
+
+  /** Without it the switch is locked. */
+  onChange?: (isOn: boolean) => void;
+};
+
+const KNOB = { width: 22, height: 22, alignItems: 'center', justifyContent: 'center' } as const;
+
+/** A switch that takes a tap on its label too. */
+export default function SwitchRow({ text, testID, isOn, onChange }: SwitchRowProps): ReactElement {
+  const { palette } = useDisplay();
+
+  return (
+    <Touchable
+      testID={testID}
+      role="switch"
+      aria-checked={isOn}
+      disabled={!onChange}
+      className="min-h-11 flex-1 flex-row items-center gap-2"
+      onPress={() => onChange?.(!isOn)}
+    >
+      <Typography variant="caption" color="second" maxScale={1.2} className="shrink grow">
+        {text}
+      </Typography>
+      <View
+        className="w-11 rounded-full p-0.5"
+        style={{ backgroundColor: isOn ? palette.accent : palette.past }}
+      >
+        <MotiView
+          animate={{ translateX: isOn ? 18 : 0 }}
+          transition={{ type: 'timing', duration: 120 }}
+          style={[KNOB, { borderRadius: 11, backgroundColor: palette.group }]}
+        >
+          {!onChange && <Glyph name="lock" size={12} color={palette.second} />}
+        </MotiView>
+      </View>
+    </Touchable>
+  );
+}

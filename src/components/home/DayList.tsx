@@ -1,0 +1,129 @@
+import { useAtomValue } from 'jotai';
+import { type ReactElement, useMemo } from 'react';
+import { PixelRatio, View } from 'react-native';
+
+import { litStretchesAtom, stretchesAtom } from '@/atoms/freeDays';
+import { lookupAtom } from '@/atoms/plans';
+import { yearAtom } from '@/atoms/position';
+import { useCalendarActions } from '@/hooks/useCalendarActions';
+import { END_PADDING, useDayListScroll } from '@/hooks/useDayListScroll';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useDragToCreate } from '@/hooks/useDragToCreate';
+import type { Month, Point, Size } from '@/lib/types';
+import { StickyScrollView } from '@/platform/sticky';
+import { dayListLayout } from '@/utils/dayListLayout';
+import { firstDayOf, monthRange, monthsOfYear, monthToIso } from '@/utils/days';
+import { edgePush, edgeSpeed } from '@/utils/edgeScroll';
+import { countedDays, partsByMonth } from '@/utils/freeDays';
+import { dayListScale } from '@/utils/monthScales';
+import { clamp, sequence } from '@/utils/numbers';
+import { dayCount, overlaps, partsWithin, totalDays } from '@/utils/ranges';
+
+import MonthGrid from '../month/MonthGrid';
+import HoldArea from '../views/HoldArea';
+import DragSelection from './DragSelection';
+import MonthHeading from './MonthHeading';
+
+const MARGIN = 16;
+const WIDEST = 720;
+const HEADING_HEIGHT = 40;
+const HEADING_INDICES = sequence(0, 11).map((month) => month * 2);
+const EDGE_ZONE = 64;
+const TOP_POINTS_PER_MS = 1;
+
+export default function DayList({ width, height }: Size): ReactElement {
+  const { palette, dates, textScale, today } = useDisplay();
+  const actions = useCalendarActions();
+
+  const year = useAtomValue(yearAtom);
+  const lookup = useAtomValue(lookupAtom);
+  const stretches = useAtomValue(stretchesAtom);
+  const lit = useAtomValue(litStretchesAtom);
+
+  const listWidth = Math.min(width - MARGIN * 2, WIDEST);
+  const scale = useMemo(
+    () => dayListScale(listWidth, textScale, PixelRatio.get()),
+    [listWidth, textScale]
+  );
+  const { layout, months, places } = useMemo(() => {
+    const layout = dayListLayout(year, scale.rowHeight, HEADING_HEIGHT);
+    const months = monthsOfYear(year);
+    const places = months.map((month) => ({
+      top: layout.topOf(firstDayOf(month)),
+      headingHeight: HEADING_HEIGHT
+    }));
+    return { layout, months, places };
+  }, [year, scale]);
+  const parts = useMemo(
+    () => partsByMonth(lit ?? stretches, months, lookup),
+    [lit, stretches, months, lookup]
+  );
+
+  const scroll = useDayListScroll(layout, height);
+  const drag = useDragToCreate({
+    dayAt: ({ y }) => layout.dayAt(clamp(y, HEADING_HEIGHT, height) + scroll.offset.current),
+    onFrame: handleDragFrame
+  });
+
+  function handleDragFrame(finger: Point, origin: Point, elapsedMs: number): void {
+    const push = edgePush(finger.y, origin.y, height, EDGE_ZONE);
+    scroll.nudge(edgeSpeed(push) * TOP_POINTS_PER_MS * elapsedMs);
+  }
+
+  function freeDaysIn(month: Month): number | null {
+    const days = monthRange(month);
+    return overlaps(days, countedDays(year, today))
+      ? totalDays(partsWithin(stretches, days))
+      : null;
+  }
+
+  return (
+    <HoldArea drag={drag} style={{ height }}>
+      <StickyScrollView
+        testID="day-list"
+        stickyHeaderIndices={HEADING_INDICES}
+        contentContainerStyle={{
+          width: listWidth,
+          alignSelf: 'center',
+          paddingBottom: END_PADDING
+        }}
+        {...scroll.scrollProps}
+      >
+        {months.flatMap((month, index) => [
+          <MonthHeading
+            key={`heading${index}`}
+            testID={`heading-${index + 1}`}
+            name={dates.month(month)}
+            freeDays={freeDaysIn(month)}
+            height={HEADING_HEIGHT}
+          />,
+          <View
+            key={index}
+            testID={`month-${monthToIso(month)}`}
+            style={{
+              height: dayCount(monthRange(month)) * scale.rowHeight,
+              backgroundColor: palette.group
+            }}
+          >
+            {scroll.isNear(index) && (
+              <MonthGrid
+                month={month}
+                scale={scale}
+                lookup={lookup}
+                stretchParts={parts[index]}
+                isLit={lit !== null}
+                place={places[index]}
+                actions={actions}
+              />
+            )}
+          </View>
+        ])}
+        <DragSelection
+          months={months}
+          scale={scale}
+          cornerOf={(month) => ({ x: 0, y: places[month % 12].top })}
+        />
+      </StickyScrollView>
+    </HoldArea>
+  );
+}

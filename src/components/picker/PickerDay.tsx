@@ -1,0 +1,69 @@
+import { memo, type ReactElement } from 'react';
+
+import { useDisplay } from '@/hooks/useDisplay';
+import { type ColorName, FONTS } from '@/lib/theme';
+import type { Day } from '@/lib/types';
+import { TileText } from '@/platform/tiles';
+import { dayOfMonth, isWeekend, toIso } from '@/utils/days';
+import type { PickerMetrics } from '@/utils/pickerMetrics';
+
+export type DayRole = 'start' | 'end' | 'only' | 'inRange';
+
+type PickerDayProps = {
+  day: Day;
+  column: number;
+  metrics: PickerMetrics;
+
+  /** The titles of the day's plans, for its label. */
+  titles: string;
+  role?: DayRole;
+  isTabStop: boolean;
+  onTap: (day: Day) => void;
+};
+
+function PickerDay(props: PickerDayProps): ReactElement {
+  const { day, column, metrics, titles, role, isTabStop, onTap } = props;
+  const { palette, dates, today, t } = useDisplay();
+
+  const { cellWidth, rowHeight, disc, fontSize } = metrics;
+  const isHandle = role !== undefined && role !== 'inRange';
+  const label = [
+    dates.full(day),
+    day === today && t('home.today'),
+    titles,
+    role && t(`picker.${role}`)
+  ];
+
+  function color(): ColorName {
+    if (role) return isHandle ? 'onAccent' : 'text';
+    if (day <= today) return day < today ? 'past' : 'accent';
+    return isWeekend(day) ? 'second' : 'text';
+  }
+
+  return (
+    <TileText
+      testID={`pick-${toIso(day)}`}
+      label={label.filter(Boolean).join(', ')}
+      isSelected={role !== undefined}
+      skipsTab={!isTabStop}
+      blocksScroll={isHandle}
+      style={{
+        left: column * cellWidth,
+        top: 0,
+        width: cellWidth,
+        height: rowHeight,
+        paddingBottom: rowHeight - disc,
+        fontFamily: day < today && !role ? FONTS.medium : FONTS.bold,
+        fontSize,
+        lineHeight: disc,
+        textAlign: 'center',
+        color: palette[color()]
+      }}
+      onPress={() => onTap(day)}
+    >
+      {dayOfMonth(day)}
+    </TileText>
+  );
+}
+
+export default memo(PickerDay);

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { useDayFocus } from '@/hooks/useDayFocus';
+import { usePickerDrag } from '@/hooks/usePickerDrag';
+import { useSteadyHandler } from '@/hooks/useSteadyHandler';
+import type { WeekScroll } from '@/hooks/useWeekScroll';
+import type { Day } from '@/lib/types';
+import { sequence } from '@/utils/numbers';
+import type { OccurrenceLookup } from '@/utils/occurrences';
+import type { PickerMetrics } from '@/utils/pickerMetrics';
+import type { ChoiceAction, RangeChoice } from '@/utils/rangeChoice';
+import type { WeekGrid } from '@/utils/weekRows';
+
+import HoldArea from '../views/HoldArea';
+import PickerWeek from './PickerWeek';
+
+type WeekListProps = {
+  grid: WeekGrid;
+  metrics: PickerMetrics;
+  scroll: WeekScroll;
+  lookup: OccurrenceLookup;
+  choice: RangeChoice;
+
+  /** The jump panel lies over it. */
+  isCovered: boolean;
+  onAction: (action: ChoiceAction) => void;
+};
+
+/** The weeks from 1900 to 2100, of which only those near the screen are drawn. */
+export default function WeekList(props: WeekListProps): ReactElement {
+  const { grid, metrics, scroll, lookup, choice, isCovered, onAction } = props;
+  const { range } = choice;
+
+  // The handles stay where a drag found them, so that its gesture is not changed under it.
+  const handles = (choice.drag?.before ?? choice).range;
+  const drag = usePickerDrag({ grid, metrics, scroll, handles, onAction });
+  const { focusedDay, noteTap } = useDayFocus(drag.areaRef, scroll.keepInSight);
+
+  const handleTap = useSteadyHandler((day: Day): void => {
+    noteTap(day);
+    onAction({ type: 'tap', day });
+  });
+
+  const rows = sequence(scroll.firstDrawnRow, scroll.lastDrawnRow);
+  const focusedRow = focusedDay === undefined ? rows[0] : grid.rowOf(focusedDay);
+  const isFocusNear = rows.includes(focusedRow);
+  if (!isFocusNear) rows.splice(focusedRow < rows[0] ? 0 : rows.length, 0, focusedRow);
+
+  const tabStop = (isFocusNear ? focusedDay : undefined) ?? grid.dayAt(scroll.topRow, 0);
+  const tabRow = isCovered ? null : grid.rowOf(tabStop);
+  const nameRow = grid.nameRowOf(scroll.shownMonth);
+  const [firstChosenRow, lastChosenRow] = range ? [range.start, range.end].map(grid.rowOf) : [];
+
+  return (
+    <HoldArea drag={drag} aria-hidden={isCovered} className="flex-1" onLayout={scroll.handleLayout}>
+      <ScrollView testID="picker-weeks" keyboardShouldPersistTaps="handled" {...scroll.scrollProps}>
+        <GestureDetector gesture={drag.handlePans} touchAction="pan-y">
+          <View collapsable={false} style={{ height: scroll.contentHeight }}>
+            {rows.map((row) => (
+              <PickerWeek
+                key={row}
+                row={row}
+                grid={grid}
+                metrics={metrics}
+                lookup={lookup}
+                range={range && firstChosenRow <= row && row <= lastChosenRow ? range : undefined}
+                tabStop={row === tabRow ? tabStop : undefined}
+                hidesName={row === nameRow}
+                onTap={handleTap}
+              />
+            ))}
+          </View>
+        </GestureDetector>
+      </ScrollView>
+    </HoldArea>
+  );
+}

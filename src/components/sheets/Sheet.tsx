@@ -1,0 +1,91 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Question } from '@/atoms/messages';
+import { useDisplay } from '@/hooks/useDisplay';
+import { SHEET_SLIDE_MS, useSheetDismissal } from '@/hooks/useSheetDismissal';
+import { COLUMN_WIDTH } from '@/lib/constants';
+import { focusByTestId } from '@/platform/focus';
+import { clamp } from '@/utils/numbers';
+
+import FadeIn from '../views/FadeIn';
+import SheetBackground from './SheetBackground';
+import SheetHeader, {
+  SHEET_HEADER_HEIGHT,
+  type SheetHeading,
+  SheetHeadingContext
+} from './SheetHeader';
+
+type SheetProps = SheetHeading & {
+  testID: string;
+
+  /** The height of its content at the usual text size. It takes less where the screen is short. */
+  contentHeight: number;
+  takesFocus?: boolean;
+  questionBeforeLeaving?: () => Question | null;
+  children: ReactNode;
+};
+
+const SLIDE = { duration: SHEET_SLIDE_MS };
+
+/** A bottom sheet that is the whole of a transparent route. */
+export default function Sheet(props: SheetProps): ReactElement {
+  const {
+    testID,
+    contentHeight,
+    takesFocus = true,
+    questionBeforeLeaving,
+    children,
+    ...heading
+  } = props;
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const { palette, textScale, reducesMotion } = useDisplay();
+  const { sheetRef, dismiss } = useSheetDismissal(questionBeforeLeaving);
+
+  const topGap = insets.top + clamp((frame.height - 640) / 8, 6, 24);
+  const wanted = SHEET_HEADER_HEIGHT + contentHeight * textScale + insets.bottom;
+  const height = Math.min(wanted, frame.height - topGap);
+  const snapPoints = useMemo(() => [height], [height]);
+
+  useEffect(() => {
+    if (takesFocus) focusByTestId(heading.closeTestID);
+  }, [takesFocus, heading.closeTestID]);
+
+  return (
+    <View testID={testID} role="dialog" aria-modal aria-label={heading.title} className="flex-1">
+      <FadeIn style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}>
+        <Pressable accessible={false} tabIndex={-1} className="flex-1" onPress={dismiss} />
+      </FadeIn>
+      <SheetHeadingContext value={{ ...heading, onClose: dismiss }}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          snapPoints={snapPoints}
+          enableDynamicSizing={false}
+          enableContentPanningGesture={false}
+          enableOverDrag={false}
+          enablePanDownToClose
+          animateOnMount={!reducesMotion}
+          animationConfigs={SLIDE}
+          handleComponent={SheetHeader}
+          backgroundComponent={SheetBackground}
+          backgroundStyle={{ backgroundColor: palette.sheet }}
+          style={{ marginHorizontal: Math.max(frame.width - COLUMN_WIDTH, 0) / 2 }}
+          onClose={dismiss}
+        >
+          <View
+            className="px-4"
+            style={{ height: height - SHEET_HEADER_HEIGHT, paddingBottom: insets.bottom }}
+          >
+            {children}
+          </View>
+        </BottomSheet>
+      </SheetHeadingContext>
+    </View>
+  );
+}

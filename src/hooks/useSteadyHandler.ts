@@ -1,0 +1,11 @@
+import { useCallback } from 'react';
+
+import { useLatest } from './useLatest';
+
+/** A handler whose identity never changes, so that passing it redraws nothing. */
+export function useSteadyHandler<Args extends unknown[]>(
+  handler: (...args: Args) => void
+): (...args: Args) => void {
+  const latest = useLatest(handler);
+  return useCallback((...args) => latest.current(...args), [latest]);
+}

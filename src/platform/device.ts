@@ -1,0 +1,42 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+import { LANGUAGES } from '@/lib/constants';
+import type { Day, Language } from '@/lib/types';
+import { localDay } from '@/utils/days';
+import { clamp, modulo } from '@/utils/numbers';
+
+import { readTextScale } from './textScale';
+
+export type Device = {
+  today: Day;
+  language: Language;
+
+  /** 0 for Monday to 6 for Sunday. */
+  firstWeekday: number;
+  paper: 'a4' | 'letter';
+  textScale: number;
+};
+
+const LETTER_REGIONS = ['US', 'CA', 'MX', 'CL', 'CO', 'VE', 'PH'];
+const LARGEST_TEXT_SCALE = 1.5;
+
+// expo-localization counts weekdays from Sunday = 1.
+const EXPO_MONDAY = 2;
+
+export function readClock(epochMs = Date.now()): { day: Day; endsInMs: number } {
+  return localDay(epochMs, getCalendars()[0].timeZone);
+}
+
+export function readDevice(): Device {
+  const locales = getLocales();
+  const spoken = locales.flatMap(({ languageCode }) =>
+    LANGUAGES.filter((language) => language === languageCode)
+  );
+  return {
+    today: readClock().day,
+    language: spoken[0] ?? 'en',
+    firstWeekday: modulo((getCalendars()[0].firstWeekday ?? EXPO_MONDAY) - EXPO_MONDAY, 7),
+    paper: LETTER_REGIONS.includes(locales[0].regionCode ?? '') ? 'letter' : 'a4',
+    textScale: clamp(readTextScale(), 1, LARGEST_TEXT_SCALE)
+  };
+}

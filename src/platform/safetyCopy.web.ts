@@ -1,0 +1,3 @@
+// A browser has no documents folder, and its storage is not emptied silently.
+export const readSafetyCopy: () => string | undefined = () => undefined;
+export const writeSafetyCopy: (text: string) => void = () => undefined;

@@ -1,0 +1,45 @@
+import type { MMKV } from 'react-native-mmkv';
+import type { ZodType } from 'zod';
+
+export type StoredRecord<Value> = {
+  /** Gives nothing when the record is missing or damaged. */
+  load: () => Value | undefined;
+
+  /** Returns whether it was written. */
+  save: (value: Value) => boolean;
+};
+
+/** Gives nothing for text that is not JSON of the schema's shape. */
+export function parseStored<Value>(text: string, schema: ZodType<Value>): Value | undefined {
+  try {
+    return schema.safeParse(JSON.parse(text)).data;
+  } catch {
+    return undefined;
+  }
+}
+
+/** A small record under a key of its own, so that damage to it costs nothing else. */
+export function storedRecord<Value>(
+  store: MMKV,
+  key: string,
+  schema: ZodType<Value>
+): StoredRecord<Value> {
+  function load(): Value | undefined {
+    try {
+      return parseStored(store.getString(key) ?? '', schema);
+    } catch {
+      return undefined;
+    }
+  }
+
+  function save(value: Value): boolean {
+    try {
+      store.set(key, JSON.stringify(value));
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
+  return { load, save };
+}

@@ -1,0 +1,87 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { z } from 'zod';
+
+import { FIRST_YEAR, KINDS, LAST_YEAR, MAX_PLAN_DAYS, MAX_TITLE_LENGTH } from '@/lib/constants';
+import type { DayRange, Plan } from '@/lib/types';
+
+import { toIso } from './days';
+import { isYearlyKind, storedRange } from './occurrences';
+import { dayCount } from './ranges';
+
+// The rules of a plan, for the form, storage and backups alike. A message is a `PlanFault`.
+
+export const PLAN_FAULTS = [
+  'titleBlank',
+  'titleLong',
+  'date',
+  'endsBeforeStart',
+  'tooLong',
+  'repeat'
+] as const;
+
+export type PlanFault = (typeof PLAN_FAULTS)[number];
+
+/** An emoji counts as one character, as it does to the person who types it. */
+function isShortEnough(title: string): boolean {
+  return title.length <= MAX_TITLE_LENGTH || countGraphemes(title) <= MAX_TITLE_LENGTH;
+}
+
+const titleSchema = z.string().trim().min(1, 'titleBlank').refine(isShortEnough, 'titleLong');
+
+const dateSchema = z.iso
+  .date({ error: 'date', abort: true })
+  .refine((iso) => iso >= `${FIRST_YEAR}` && iso < `${LAST_YEAR + 1}`, {
+    error: 'date',
+    abort: true
+  });
+
+function faultBetweenFields(plan: Plan): PlanFault | null {
+  const days = dayCount(storedRange(plan));
+  if (days < 1) return 'endsBeforeStart';
+  if (days > MAX_PLAN_DAYS) return 'tooLong';
+  return plan.repeatsYearly === isYearlyKind(plan.kind) ? null : 'repeat';
+}
+
+export const planSchema = z
+  .object({
+    id: z.string().min(1),
+    title: titleSchema,
+    kind: z.enum(KINDS),
+    startDate: dateSchema,
+    endDate: dateSchema,
+    repeatsYearly: z.boolean(),
+    createdAt: z.number(),
+    updatedAt: z.number()
+  })
+  .check(({ value, issues }) => {
+    const message = faultBetweenFields(value);
+    if (message) issues.push({ code: 'custom', message, input: value });
+  });
+
+/** The form's values. The picker can give only a valid range, so it need only be there. */
+export const draftSchema = z.object({
+  title: titleSchema,
+  kind: z.enum(KINDS),
+  range: z.custom<DayRange | null>().pipe(z.custom<DayRange>(Boolean, 'noDates'))
+});
+
+export type DraftFault = 'titleBlank' | 'titleLong' | 'noDates';
+export type Draft = z.input<typeof draftSchema>;
+export type ValidDraft = z.output<typeof draftSchema>;
+
+export function planFromDraft(
+  { title, kind, range }: ValidDraft,
+  { id, createdAt }: Pick<Plan, 'id' | 'createdAt'>,
+  now: number
+): Plan {
+  return {
+    id,
+    title,
+    kind,
+    startDate: toIso(range.start),
+    endDate: toIso(range.end),
+    repeatsYearly: isYearlyKind(kind),
+    createdAt,
+    updatedAt: now
+  };
+}

@@ -1,0 +1,13 @@
+// Spacing is in pixels, not rem, so that larger text leaves the layout as it is on a phone.
+const steps = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 9, 11, 12, 14];
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  presets: [require('nativewind/preset')],
+  content: ['./app/**/*.tsx', './src/**/*.tsx'],
+  darkMode: 'class',
+  theme: {
+    spacing: Object.fromEntries(steps.map((step) => [step, `${step * 4}px`])),
+    extend: { borderRadius: { group: '14px' }, maxWidth: { column: '560px' } }
+  }
+};
