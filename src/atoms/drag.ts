@@ -1,7 +1,6 @@
 import { atom } from 'jotai';
 
-import type { DayRange, Point } from '@/lib/types';
+import type { DayRange } from '@/lib/types';
 
-// Only the selection and its label read these, so a drag redraws nothing else.
-export const draggedDaysAtom = atom<DayRange | null>(null);
-export const fingerAtom = atom<Point>({ x: 0, y: 0 });
+/** The days under a drag. Only the selection and its label read it, so nothing else is redrawn. */
+export const draggedDaysAtom = atom<(DayRange & { fingerY: number }) | null>(null);

@@ -1,8 +1,8 @@
 import { useStore } from 'jotai';
 import { useRef } from 'react';
 
-import { draggedDaysAtom, fingerAtom } from '@/atoms/drag';
-import type { Day } from '@/lib/types';
+import { draggedDaysAtom } from '@/atoms/drag';
+import type { Day, Point } from '@/lib/types';
 import { rangeBetween } from '@/utils/ranges';
 
 import { type RangeDrag, type RangeDragHandlers, useRangeDrag } from './useRangeDrag';
@@ -14,26 +14,26 @@ export function useDragToCreate(view: Pick<RangeDragHandlers, 'dayAt' | 'onFrame
   const store = useStore();
   const anchor = useRef<Day>(0);
 
-  function handleDay(day: Day): void {
-    store.set(draggedDaysAtom, rangeBetween(anchor.current, day));
+  function handleDay(day: Day, finger: Point): void {
+    store.set(draggedDaysAtom, { ...rangeBetween(anchor.current, day), fingerY: finger.y });
   }
 
-  function handleStart(day: Day): void {
+  function handleStart(day: Day, finger: Point): void {
     anchor.current = day;
-    handleDay(day);
+    handleDay(day, finger);
   }
 
   function handleCommit(): void {
-    const range = store.get(draggedDaysAtom);
+    const dragged = store.get(draggedDaysAtom);
     store.set(draggedDaysAtom, null);
-    if (range) routes.navigate('PlanEditor', { range });
+    if (dragged) routes.navigate('PlanEditor', { range: rangeBetween(dragged.start, dragged.end) });
   }
 
   return useRangeDrag('create-drag', {
     ...view,
     onStart: handleStart,
     onDay: handleDay,
-    onFinger: (point) => store.set(fingerAtom, point),
+
     onCommit: handleCommit,
     onCancel: () => store.set(draggedDaysAtom, null)
   });

@@ -12,9 +12,8 @@ import { useLatest } from './useLatest';
 /** Points are measured from the top left of the area that the hold gesture is on. */
 export type RangeDragHandlers = {
   dayAt: (point: Point) => Day;
-  onStart: (day: Day) => void;
-  onDay: (day: Day) => void;
-  onFinger?: (point: Point) => void;
+  onStart: (day: Day, finger: Point) => void;
+  onDay: (day: Day, finger: Point) => void;
 
   /** Runs on each frame of a drag, to scroll or turn the page at an edge. */
   onFrame?: (finger: Point, origin: Point, elapsedMs: number) => void;
@@ -48,7 +47,7 @@ export function useRangeDrag(testID: string, handlers: RangeDragHandlers): Range
       Object.assign(drag.current, { finger, day });
       if (!isNewDay) return;
       tick();
-      latest.current.onDay(day);
+      latest.current.onDay(day, finger);
     }
 
     function runFrame(time: number, lastTime = time): void {
@@ -59,17 +58,12 @@ export function useRangeDrag(testID: string, handlers: RangeDragHandlers): Range
       drag.current.frame = requestAnimationFrame((next) => runFrame(next, time));
     }
 
-    function move(finger: Point): void {
-      latest.current.onFinger?.(finger);
-      follow(finger);
-    }
-
     function start(finger: Point): void {
       const day = latest.current.dayAt(origin.current);
       drag.current = { finger, day, frame: requestAnimationFrame(runFrame) };
       tick();
-      latest.current.onStart(day);
-      move(finger);
+      latest.current.onStart(day, finger);
+      follow(finger);
     }
 
     // Gesture-handler also ends a gesture that was cancelled, without success.
@@ -89,7 +83,7 @@ export function useRangeDrag(testID: string, handlers: RangeDragHandlers): Range
         .maxPointers(1)
         .onBegin((event) => (origin.current = toArea(event)))
         .onStart((event) => start(toArea(event)))
-        .onUpdate((event) => move(toArea(event)))
+        .onUpdate((event) => follow(toArea(event)))
         .onEnd((event, isSuccess) => end(toArea(event), isSuccess));
 
     const hold = Gesture.Pan().withTestId(testID).activateAfterLongPress(HOLD_MS);

@@ -56,7 +56,9 @@ export function useSteeredScroll(options: SteeredScrollOptions): SteeredScroll {
       scrollEventThrottle: 16,
       scrollsToTop: false,
       showsVerticalScrollIndicator: false,
-      onScroll: ({ nativeEvent: { contentOffset } }) => {
+      onScroll: ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+        // A browser reports an offset of 0 for a list that has just been hidden or removed.
+        if (layoutMeasurement.height === 0) return;
         const isEcho = Math.abs(contentOffset.y - offset.current) < 1;
         if (!isEcho && performance.now() - nudgedAt > LATE_REPORT_MS) report(contentOffset.y);
       }

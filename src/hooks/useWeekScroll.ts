@@ -12,7 +12,7 @@ import { type SteeredScroll, useSteeredScroll } from './useSteeredScroll';
 export type WeekScroll = SteeredScroll & {
   height: number;
   contentHeight: number;
-  topRow: number;
+
   firstDrawnRow: number;
   lastDrawnRow: number;
   shownMonth: Month;
@@ -26,8 +26,9 @@ export type WeekScroll = SteeredScroll & {
   handleLayout: (event: LayoutChangeEvent) => void;
 };
 
-/** Once scrolling has begun, this many rows are drawn beyond each edge. */
-const SPARE_ROWS = 4;
+// Once scrolling has begun, the window moves a month at a time, with rows to spare at each edge.
+const MOST_MONTH_ROWS = 6;
+const SPARE_ROWS = 3;
 
 /** The picker's window onto its weeks. `tallest` stands in for its height until that is known. */
 export function useWeekScroll(
@@ -40,10 +41,17 @@ export function useWeekScroll(
 
   const [height, setHeight] = useState(tallest);
   const [openingRow] = useState(() => topRowFor(opening));
-  const [scrolledRow, setScrolledRow] = useState<number | null>(null);
+  const [scrolledMonth, setScrolledMonth] = useState<Month | null>(null);
 
-  const topRow = scrolledRow ?? openingRow;
-  const spareRows = scrolledRow === null ? 0 : SPARE_ROWS;
+  const shownMonth = scrolledMonth ?? grid.rowAt(openingRow).month;
+  const rowsInSight = Math.floor(height / rowHeight);
+  const [firstRow, lastRow] =
+    scrolledMonth === null
+      ? [openingRow, openingRow + rowsInSight]
+      : [
+          grid.nameRowOf(shownMonth) - SPARE_ROWS,
+          grid.nameRowOf(shownMonth) + MOST_MONTH_ROWS + rowsInSight + SPARE_ROWS
+        ];
   const maxOffset = Math.max(
     firstRowOf(LAST_MONTH) * rowHeight,
     grid.rowCount * rowHeight - height
@@ -53,7 +61,9 @@ export function useWeekScroll(
     initialOffset: openingRow * rowHeight,
     maxOffset,
     onOffset: (offset) =>
-      setScrolledRow(clamp(Math.round(offset / rowHeight), 0, grid.rowCount - 1))
+      setScrolledMonth(
+        grid.rowAt(clamp(Math.round(offset / rowHeight), 0, grid.rowCount - 1)).month
+      )
   });
 
   /** The top of the range's month, or as far below it as even the shortest picker needs. */
@@ -77,10 +87,9 @@ export function useWeekScroll(
     ...scroll,
     height,
     contentHeight: maxOffset + height,
-    topRow,
-    firstDrawnRow: Math.max(topRow - spareRows, 0),
-    lastDrawnRow: Math.min(topRow + Math.floor(height / rowHeight) + spareRows, grid.rowCount - 1),
-    shownMonth: grid.rowAt(topRow).month,
+    firstDrawnRow: Math.max(firstRow, 0),
+    lastDrawnRow: Math.min(lastRow, grid.rowCount - 1),
+    shownMonth,
     showMonth: (month) => scroll.scrollTo(firstRowOf(month) * rowHeight),
     reveal,
     keepInSight,

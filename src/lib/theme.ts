@@ -35,6 +35,9 @@ const lightColors = {
   paper: WHITE,
   group: WHITE,
   weekend: '#F2F2F7',
+
+  /** Turns `group` into `weekend`, and `text` into `second`. */
+  weekendVeil: '#D9D9E857',
   hairline: '#D1D1D6',
   track: '#D1D1D6',
   thumb: WHITE,
@@ -47,7 +50,7 @@ const lightColors = {
   onAccent: WHITE,
   free: '#1B7535',
   freeTint: '#D5F3DD',
-  freeWeekend: '#C9EED3',
+
   danger: '#C01C28',
   scrim: '#00000066'
 };
@@ -74,6 +77,7 @@ export const PALETTES: Record<Theme, Palette> = {
     paper: BLACK,
     group: '#1C1C1E',
     weekend: '#2C2C2E',
+    weekendVeil: '#5050524F',
     hairline: '#38383A',
     track: '#1C1C1E',
     thumb: '#48484A',
@@ -86,7 +90,7 @@ export const PALETTES: Record<Theme, Palette> = {
     onAccent: BLACK,
     free: '#30D158',
     freeTint: '#12391E',
-    freeWeekend: '#1A4829',
+
     danger: '#FF6961',
     scrim: '#000000AA',
     kinds: {

@@ -43,12 +43,16 @@ export function StickyScrollView({ onScroll, ...props }: StickyScrollViewProps):
   );
 }
 
-/** Stays in sight while its parent scrolls off the top. */
+/** Stays in sight, over its siblings, while its parent scrolls off the top. */
 export function Sticky({ from, travel, height, children }: StickyProps): ReactElement {
   const translateY = useContext(OffsetContext).interpolate({
     inputRange: [from, from + travel],
     outputRange: [0, travel],
     extrapolate: 'clamp'
   });
-  return <Animated.View style={{ height, transform: [{ translateY }] }}>{children}</Animated.View>;
+  return (
+    <Animated.View style={{ height, zIndex: 1, transform: [{ translateY }] }}>
+      {children}
+    </Animated.View>
+  );
 }

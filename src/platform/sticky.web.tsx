@@ -8,7 +8,7 @@ export function Sticky({ inset, travel, height, children }: StickyProps): ReactE
   // The outer box fills the parent, since a button would centre shorter content.
   return (
     <div style={{ height: height + travel }}>
-      <div style={{ position: 'sticky', top: inset, height }}>{children}</div>
+      <div style={{ position: 'sticky', top: inset, height, zIndex: 1 }}>{children}</div>
     </div>
   );
 }

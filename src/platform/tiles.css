@@ -1,5 +1,6 @@
 .tile {
   position: absolute;
+  isolation: isolate;
   white-space: pre;
   text-align: left;
   outline-offset: -2px;
@@ -9,15 +10,15 @@ button.tile:active {
   opacity: 0.6;
 }
 
-.tile-lines-1 {
+.tile-line {
   overflow: hidden;
   text-overflow: ellipsis;
 }
 
-.tile-lines-2 {
+.tile-lines {
   display: -webkit-box;
   -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
+
   overflow: hidden;
   white-space: pre-wrap;
   overflow-wrap: anywhere;

@@ -2,6 +2,16 @@ import type { TouchGuard } from './touchGuard';
 
 const TAP_SLOP = 12;
 
+// Chromium takes a quick swipe for a fling even where nothing may scroll, and drops the next tap.
+document.addEventListener(
+  'touchmove',
+  (event) => {
+    const isOwnSwipe = (event.target as Element).closest('[style*="touch-action: none"]');
+    if (isOwnSwipe && event.cancelable) event.preventDefault();
+  },
+  { passive: false }
+);
+
 /** Keeps a browser from scrolling, clicking or opening its menu because of a drag in `view`. */
 export const guardTouches: TouchGuard = (view, isDragging) => {
   const area = view as unknown as HTMLElement;
@@ -33,9 +43,13 @@ export const guardTouches: TouchGuard = (view, isDragging) => {
     if (event.type === 'click') event.stopPropagation();
   }
 
-  // The document hears of a lost capture when the element that held it was removed.
-  function recapture({ target, pointerId }: PointerEvent): void {
-    if (target === document && isDragging()) area.setPointerCapture(pointerId);
+  // Outside the area, gesture-handler skips the move that leaves it, and hears nothing at all once
+  // scrolling has removed the element that was touched.
+  function forwardFromOutside(event: PointerEvent): void {
+    if (!isDragging() || !event.isTrusted) return;
+    const { top, bottom, left, right } = area.getBoundingClientRect();
+    const isOutside = event.y < top || event.y > bottom || event.x < left || event.x > right;
+    if (isOutside) area.dispatchEvent(new PointerEvent(event.type, event));
   }
 
   area.addEventListener('pointerdown', handleDown, options);
@@ -44,6 +58,8 @@ export const guardTouches: TouchGuard = (view, isDragging) => {
   area.addEventListener('touchend', dropClick, options);
   area.addEventListener('click', dropClick, options);
   area.addEventListener('contextmenu', (event) => event.preventDefault(), options);
-  document.addEventListener('lostpointercapture', recapture, options);
+  for (const type of ['pointermove', 'pointerup', 'pointercancel'] as const) {
+    window.addEventListener(type, forwardFromOutside, options);
+  }
   return () => controller.abort();
 };

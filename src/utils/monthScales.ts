@@ -52,7 +52,7 @@ export function columnScale(width: number, height: number, pixelRatio: number): 
   return {
     width,
     rowHeight,
-    gutter: Math.round(numberFont * (isNarrow ? 1.5 : 2.55)),
+    gutter: Math.round(numberFont * (isNarrow ? 1.5 : 2.75)),
     gap: countsMore ? 2.5 : 1,
     radius: isNarrow ? 4 : 6,
     barFont: clamp(Math.min(rowHeight * 0.72, width * 0.33), 7, width < 200 ? 11 : 15),

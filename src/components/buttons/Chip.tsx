@@ -19,8 +19,12 @@ export default function Chip({ text, icon, colors, maxScale, ...rest }: ChipProp
   return (
     <Touchable className="h-11 justify-center" {...rest}>
       <View
-        className="h-9 flex-row items-center justify-center gap-1 rounded-full border px-2.5"
-        style={{ backgroundColor: colors.fill, borderColor: colors.border ?? colors.fill }}
+        className="h-9 flex-row items-center justify-center gap-1 rounded-full border"
+        style={{
+          paddingHorizontal: icon ? 8 : 10,
+          backgroundColor: colors.fill,
+          borderColor: colors.border ?? colors.fill
+        }}
       >
         {icon && <Glyph name={icon} size={16} color={colors.icon ?? colors.ink} />}
         <Typography variant="control" maxScale={maxScale} style={{ color: colors.ink }}>

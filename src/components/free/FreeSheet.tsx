@@ -1,4 +1,4 @@
-import BottomSheet from '@gorhom/bottom-sheet';
+import type BottomSheet from '@gorhom/bottom-sheet';
 import { useAtomValue, useSetAtom } from 'jotai';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +10,7 @@ import { useDisplay } from '@/hooks/useDisplay';
 import { COLUMN_WIDTH } from '@/lib/constants';
 import type { Size } from '@/lib/types';
 
-import SheetBackground from '../sheets/SheetBackground';
+import SlidingPanel from '../sheets/SlidingPanel';
 import FreeSheetHandle, { FREE_HANDLE_HEIGHT } from './FreeSheetHandle';
 import StretchList from './StretchList';
 
@@ -45,20 +45,12 @@ export default function FreeSheet({ width, height, lowHeight }: FreeSheetProps):
   }
 
   return (
-    <BottomSheet
+    <SlidingPanel
       ref={sheetRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
       snapPoints={snapPoints}
-      enableDynamicSizing={false}
-      enableContentPanningGesture={false}
-      enablePanDownToClose
       animateOnMount={false}
       handleComponent={FreeSheetHandle}
-      backgroundComponent={SheetBackground}
-      backgroundStyle={{ backgroundColor: palette.group }}
-      style={{ marginHorizontal: (width - sheetWidth) / 2 }}
+      color={palette.group}
       onAnimate={(_, to) => setStop(Math.max(to, stop))}
       onChange={(index) => setStop(Math.max(index, 0))}
       onClose={handleClose}
@@ -67,6 +59,6 @@ export default function FreeSheet({ width, height, lowHeight }: FreeSheetProps):
         width={sheetWidth}
         height={snapPoints[stop] - FREE_HANDLE_HEIGHT - insets.bottom}
       />
-    </BottomSheet>
+    </SlidingPanel>
   );
 }

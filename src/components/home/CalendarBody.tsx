@@ -17,7 +17,7 @@ export default function CalendarBody(size: Size): ReactElement {
   return (
     <>
       <ChosenView {...size} />
-      <DragLabel height={size.height} />
+      <DragLabel {...size} />
     </>
   );
 }

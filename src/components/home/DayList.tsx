@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import { type ReactElement, useMemo } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { PixelRatio } from 'react-native';
 
 import { litStretchesAtom, stretchesAtom } from '@/atoms/freeDays';
 import { lookupAtom } from '@/atoms/plans';
@@ -9,30 +9,29 @@ import { useCalendarActions } from '@/hooks/useCalendarActions';
 import { END_PADDING, useDayListScroll } from '@/hooks/useDayListScroll';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useDragToCreate } from '@/hooks/useDragToCreate';
-import type { Month, Point, Size } from '@/lib/types';
+import type { Point, Size } from '@/lib/types';
 import { StickyScrollView } from '@/platform/sticky';
 import { dayListLayout } from '@/utils/dayListLayout';
-import { firstDayOf, monthRange, monthsOfYear, monthToIso } from '@/utils/days';
+import { firstDayOf, monthRange, monthsOfYear } from '@/utils/days';
 import { edgePush, edgeSpeed } from '@/utils/edgeScroll';
 import { countedDays, partsByMonth } from '@/utils/freeDays';
 import { dayListScale } from '@/utils/monthScales';
-import { clamp, sequence } from '@/utils/numbers';
-import { dayCount, overlaps, partsWithin, totalDays } from '@/utils/ranges';
+import { clamp } from '@/utils/numbers';
+import { overlaps, partsWithin, totalDays } from '@/utils/ranges';
 
-import MonthGrid from '../month/MonthGrid';
 import HoldArea from '../views/HoldArea';
 import DragSelection from './DragSelection';
-import MonthHeading from './MonthHeading';
+import ListMonth from './ListMonth';
 
 const MARGIN = 16;
 const WIDEST = 720;
 const HEADING_HEIGHT = 40;
-const HEADING_INDICES = sequence(0, 11).map((month) => month * 2);
+
 const EDGE_ZONE = 64;
 const TOP_POINTS_PER_MS = 1;
 
 export default function DayList({ width, height }: Size): ReactElement {
-  const { palette, dates, textScale, today } = useDisplay();
+  const { textScale, today } = useDisplay();
   const actions = useCalendarActions();
 
   const year = useAtomValue(yearAtom);
@@ -59,6 +58,16 @@ export default function DayList({ width, height }: Size): ReactElement {
     [lit, stretches, months, lookup]
   );
 
+  const freeDays = useMemo(
+    () =>
+      months
+        .map(monthRange)
+        .map((days) =>
+          overlaps(days, countedDays(year, today)) ? totalDays(partsWithin(stretches, days)) : null
+        ),
+    [months, stretches, year, today]
+  );
+
   const scroll = useDayListScroll(layout, height);
   const drag = useDragToCreate({
     dayAt: ({ y }) => layout.dayAt(clamp(y, HEADING_HEIGHT, height) + scroll.offset.current),
@@ -70,54 +79,31 @@ export default function DayList({ width, height }: Size): ReactElement {
     scroll.nudge(edgeSpeed(push) * TOP_POINTS_PER_MS * elapsedMs);
   }
 
-  function freeDaysIn(month: Month): number | null {
-    const days = monthRange(month);
-    return overlaps(days, countedDays(year, today))
-      ? totalDays(partsWithin(stretches, days))
-      : null;
-  }
-
   return (
     <HoldArea drag={drag} style={{ height }}>
       <StickyScrollView
         testID="day-list"
-        stickyHeaderIndices={HEADING_INDICES}
         contentContainerStyle={{
           width: listWidth,
-          alignSelf: 'center',
-          paddingBottom: END_PADDING
+          height: layout.height + END_PADDING,
+          alignSelf: 'center'
         }}
         {...scroll.scrollProps}
       >
-        {months.flatMap((month, index) => [
-          <MonthHeading
-            key={`heading${index}`}
-            testID={`heading-${index + 1}`}
-            name={dates.month(month)}
-            freeDays={freeDaysIn(month)}
-            height={HEADING_HEIGHT}
-          />,
-          <View
+        {months.map((month, index) => (
+          <ListMonth
             key={index}
-            testID={`month-${monthToIso(month)}`}
-            style={{
-              height: dayCount(monthRange(month)) * scale.rowHeight,
-              backgroundColor: palette.group
-            }}
-          >
-            {scroll.isNear(index) && (
-              <MonthGrid
-                month={month}
-                scale={scale}
-                lookup={lookup}
-                stretchParts={parts[index]}
-                isLit={lit !== null}
-                place={places[index]}
-                actions={actions}
-              />
-            )}
-          </View>
-        ])}
+            month={month}
+            scale={scale}
+            lookup={lookup}
+            stretchParts={parts[index]}
+            isLit={lit !== null}
+            place={places[index]}
+            actions={actions}
+            freeDays={freeDays[index]}
+            isDrawn={scroll.isNear(index)}
+          />
+        ))}
         <DragSelection
           months={months}
           scale={scale}

@@ -1,38 +1,78 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { draggedDaysAtom } from '@/atoms/drag';
 import { lookupAtom } from '@/atoms/plans';
-import { yearAtom } from '@/atoms/position';
 import { useDisplay } from '@/hooks/useDisplay';
+import { FONTS } from '@/lib/theme';
+import type { Size } from '@/lib/types';
+import { Tile, TileText } from '@/platform/tiles';
+import { yearOf } from '@/utils/days';
+import { clamp } from '@/utils/numbers';
 import { dragNote } from '@/utils/phrases';
+import { textWidth } from '@/utils/textFit';
 
-import Typography from '../text/Typography';
-import ClearOfFinger from './ClearOfFinger';
+const MARGIN = 16;
+const PADDING = 8;
+const GAP_ABOVE_FINGER = 48;
+const GAP_BELOW_FINGER = 72;
 
-export default function DragLabel({ height }: { height: number }): ReactElement | null {
-  const { palette, dates, t } = useDisplay();
+/** It may cover the months' names, but not the header. */
+const HIGHEST_TOP = -12;
+
+/** The dragged dates and what they overlap: above the finger, or below it near the top. */
+export default function DragLabel(area: Size): ReactElement | null {
+  const { palette, dates, textScale, t } = useDisplay();
 
   const dragged = useAtomValue(draggedDaysAtom);
   const lookup = useAtomValue(lookupAtom);
-  const year = useAtomValue(yearAtom);
 
   if (!dragged) return null;
+  const text = dates.range(dragged, { weekdays: true, impliedYear: yearOf(dragged.start) });
+  const note = dragNote(t, dragged, lookup(dragged));
+
+  // Its size is worked out, not laid out, as it changes on almost every frame.
+  const noteFont = 14 * textScale;
+  const lineHeight = noteFont * 1.4;
+  const wanted =
+    Math.max(textWidth(text, noteFont * 1.2), textWidth(note, noteFont)) + MARGIN * 2.5;
+  const width = Math.min(wanted, area.width - MARGIN * 2);
+  const noteLines = Math.min(Math.ceil(wanted / width), 3);
+  const height = PADDING * 2 + lineHeight * (1 + noteLines);
+  const fingerY = clamp(dragged.fingerY, 0, area.height);
+  const above = fingerY - GAP_ABOVE_FINGER - height;
+  const top = above < HIGHEST_TOP ? fingerY + GAP_BELOW_FINGER : above;
+  const line = {
+    left: MARGIN,
+    width: width - MARGIN * 2,
+    lineHeight,
+    textAlign: 'center',
+    color: palette.onAccent
+  } as const;
+
   return (
-    <ClearOfFinger height={height}>
-      <View
-        testID="drag-label"
-        className="items-center rounded-group px-5 py-2"
-        style={{ backgroundColor: palette.accent }}
+    <Tile
+      testID="drag-label"
+      style={{
+        left: (area.width - width) / 2,
+        top,
+        width,
+        height,
+        borderRadius: 14,
+        backgroundColor: palette.accent
+      }}
+    >
+      <TileText
+        style={{ ...line, top: PADDING, fontFamily: FONTS.heavy, fontSize: noteFont * 1.1 }}
       >
-        <Typography variant="date" color="onAccent">
-          {dates.range(dragged, { weekdays: true, impliedYear: year })}
-        </Typography>
-        <Typography variant="control" color="onAccent" numberOfLines={3} className="text-center">
-          {dragNote(t, dragged, lookup(dragged))}
-        </Typography>
-      </View>
-    </ClearOfFinger>
+        {text}
+      </TileText>
+      <TileText
+        lines={noteLines}
+        style={{ ...line, top: PADDING + lineHeight, fontFamily: FONTS.bold, fontSize: noteFont }}
+      >
+        {note}
+      </TileText>
+    </Tile>
   );
 }

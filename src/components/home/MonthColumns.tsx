@@ -8,15 +8,14 @@ import { useCalendarActions } from '@/hooks/useCalendarActions';
 import { useDisplay } from '@/hooks/useDisplay';
 import { FONTS } from '@/lib/theme';
 import type { Month, Point } from '@/lib/types';
-import { Tile, TileText } from '@/platform/tiles';
+import { TileText } from '@/platform/tiles';
 import type { ColumnLayout } from '@/utils/columnLayout';
-import { firstDayOf, monthOf, monthRange, monthToIso } from '@/utils/days';
+import { firstDayOf, monthOf, monthToIso } from '@/utils/days';
 import { partsByMonth } from '@/utils/freeDays';
 import { barNear, monthGeometry } from '@/utils/monthGeometry';
 import { clamp, sequence } from '@/utils/numbers';
-import { dayCount } from '@/utils/ranges';
 
-import MonthGrid from '../month/MonthGrid';
+import MonthBox from '../month/MonthBox';
 import DragSelection from './DragSelection';
 
 type MonthColumnsProps = { firstMonth: Month; layout: ColumnLayout };
@@ -83,27 +82,17 @@ function MonthColumns({ firstMonth, layout }: MonthColumnsProps): ReactElement {
             >
               {isYear ? dates.shortMonth(month) : dates.month(month)}
             </TileText>
-            <Tile
-              testID={`month-${monthToIso(month)}`}
-              style={{
-                left,
-                top: nameHeight,
-                width: scale.width,
-                height: dayCount(monthRange(month)) * scale.rowHeight,
-                borderRadius: scale.radius,
-                overflow: 'hidden',
-                backgroundColor: palette.group
-              }}
-            >
-              <MonthGrid
-                month={month}
-                scale={scale}
-                lookup={lookup}
-                stretchParts={parts[column]}
-                isLit={lit !== null}
-                actions={actions}
-              />
-            </Tile>
+            <MonthBox
+              isDrawn
+              left={left}
+              top={nameHeight}
+              month={month}
+              scale={scale}
+              lookup={lookup}
+              stretchParts={parts[column]}
+              isLit={lit !== null}
+              actions={actions}
+            />
           </Fragment>
         );
       })}

@@ -1,30 +1,50 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
+import { FONTS } from '@/lib/theme';
+import { Tile, TileText } from '@/platform/tiles';
 
-import Typography from '../text/Typography';
+type MonthHeadingProps = { name: string; freeDays: number | null; width: number; height: number };
 
-type MonthHeadingProps = { name: string; testID: string; freeDays: number | null; height: number };
+function MonthHeading({ name, freeDays, width, height }: MonthHeadingProps): ReactElement {
+  const { palette, textScale, t } = useDisplay();
 
-function MonthHeading({ name, testID, freeDays, height }: MonthHeadingProps): ReactElement {
-  const { palette, t } = useDisplay();
+  const count = freeDays === null ? null : t('free.inMonth', { count: freeDays });
+  const line = { top: 3, lineHeight: height - 3 };
 
   return (
-    <View
-      testID={testID}
-      className="flex-row items-center justify-between px-0.5 pt-1"
-      style={{ height, backgroundColor: palette.page }}
+    <Tile
+      testID={`heading-${name}`}
+      style={{ left: 0, top: 0, width, height, backgroundColor: palette.page }}
     >
-      <Typography role="heading" variant="heading">
+      <TileText
+        label={count ? `${name}, ${count}` : name}
+        style={{
+          ...line,
+          left: 2,
+          fontFamily: FONTS.heavy,
+          fontSize: 19 * textScale,
+          color: palette.text
+        }}
+      >
         {name}
-      </Typography>
-      {freeDays !== null && (
-        <Typography variant="control" color="second">
-          {t('free.inMonth', { count: freeDays })}
-        </Typography>
+      </TileText>
+      {count && (
+        <TileText
+          style={{
+            ...line,
+            left: width / 2,
+            width: width / 2 - 2,
+            textAlign: 'right',
+            fontFamily: FONTS.bold,
+            fontSize: 14 * textScale,
+            color: palette.second
+          }}
+        >
+          {count}
+        </TileText>
       )}
-    </View>
+    </Tile>
   );
 }
 

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { CalendarActions } from '@/hooks/useCalendarActions';
 import type { Day, DayRange, Month, Rect } from '@/lib/types';
@@ -16,7 +16,7 @@ import MonthRows from './MonthRows';
 import MoreMark from './MoreMark';
 import PlanBar from './PlanBar';
 
-type MonthGridProps = {
+export type MonthGridProps = {
   month: Month;
   scale: ScreenScale;
   lookup: OccurrenceLookup;
@@ -31,7 +31,7 @@ type MonthGridProps = {
 };
 
 /** One month's day rows by lanes, at any size. */
-function MonthGrid(props: MonthGridProps): ReactElement {
+export default function MonthGrid(props: MonthGridProps): ReactElement {
   const { month, scale, lookup, stretchParts, isLit, place, actions } = props;
 
   const days = monthRange(month);
@@ -98,5 +98,3 @@ function MonthGrid(props: MonthGridProps): ReactElement {
     </>
   );
 }
-
-export default memo(MonthGrid);

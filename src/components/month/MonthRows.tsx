@@ -3,21 +3,34 @@ import type { ReactElement } from 'react';
 import { useDisplay } from '@/hooks/useDisplay';
 import type { DayRange, Month } from '@/lib/types';
 import { Tile } from '@/platform/tiles';
-import { monthRange, weekendsWithin } from '@/utils/days';
+import { monthRange, weekdayOf, weekendsWithin } from '@/utils/days';
 import { rowsRect } from '@/utils/monthGeometry';
 import type { ScreenScale } from '@/utils/monthScales';
-import { dayCount } from '@/utils/ranges';
+import { clamp, sequence } from '@/utils/numbers';
+import { covers, dayCount } from '@/utils/ranges';
 
-import DayNumbers from './DayNumbers';
+import DayColumn from './DayColumn';
 import RowLines from './RowLines';
 
 type MonthRowsProps = { month: Month; scale: ScreenScale; lit: DayRange[] };
 
 /** What lies under a month's bars: weekends, lit free days, hairlines and day numbers. */
 export default function MonthRows({ month, scale, lit }: MonthRowsProps): ReactElement {
-  const { palette } = useDisplay();
+  const { palette, dates, today } = useDisplay();
 
+  const { rowHeight, gutter } = scale;
   const days = monthRange(month);
+  const rowCount = dayCount(days);
+  const todayRow = clamp(today - days.start, -1, rowCount);
+  const inset = scale.letters === 'under' ? { x: 7, y: 2 } : { x: 0.5, y: rowHeight * 0.08 };
+  const numbers = (
+    <DayColumn
+      kind="numbers"
+      text={sequence(1, rowCount).join('\n')}
+      todayRow={todayRow}
+      scale={scale}
+    />
+  );
 
   function shade(ranges: DayRange[], backgroundColor: string, testID?: string): ReactElement[] {
     return ranges.map((range, index) => (
@@ -29,18 +42,43 @@ export default function MonthRows({ month, scale, lit }: MonthRowsProps): ReactE
     ));
   }
 
+  // The weekend's veil also quietens the numbers under it, so a month to come keeps the same text
+  // from year to year. Past numbers are quiet enough, and go over it.
   return (
     <>
-      {shade(weekendsWithin(days), palette.weekend)}
       {shade(lit, palette.freeTint, 'lit-days')}
-      {shade(lit.flatMap(weekendsWithin), palette.freeWeekend)}
+      {todayRow < 0 && numbers}
+      {shade(weekendsWithin(days), palette.weekendVeil)}
       <RowLines
-        rowCount={dayCount(days)}
-        rowHeight={scale.rowHeight}
+        rowCount={rowCount}
+        rowHeight={rowHeight}
         width={scale.width}
         color={`${palette.hairline}99`}
       />
-      <DayNumbers month={month} scale={scale} />
+      {covers(days, today) && (
+        <Tile
+          testID="today-mark"
+          style={{
+            left: inset.x,
+            top: todayRow * rowHeight + inset.y,
+            width: gutter - inset.x * 2,
+            height: rowHeight - inset.y * 2,
+            borderRadius: scale.radius,
+            backgroundColor: palette.accent
+          }}
+        />
+      )}
+      {todayRow >= 0 && numbers}
+      {scale.letters !== 'none' && (
+        <DayColumn
+          kind="letters"
+          text={sequence(days.start, days.end)
+            .map((day) => dates.weekdayLetters[weekdayOf(day)])
+            .join('\n')}
+          todayRow={todayRow}
+          scale={scale}
+        />
+      )}
     </>
   );
 }

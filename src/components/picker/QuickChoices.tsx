@@ -23,7 +23,7 @@ function QuickChoices({ width, onChoose }: QuickChoicesProps): ReactElement {
   };
 
   return (
-    <View className="flex-row gap-2 px-3 pb-1">
+    <View className="flex-row gap-2 px-3 pb-0.5">
       <Chip
         testID="next-free-weekend"
         text={weekend}

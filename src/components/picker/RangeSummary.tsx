@@ -39,7 +39,7 @@ function RangeSummary({ choice, lookup, width, onAction }: RangeSummaryProps): R
   const isAllFree = range !== null && !notice && !kind;
   const note =
     range && !notice ? overlapNote(t, range, overlapped) : t(`picker.${notice ?? 'hint'}`);
-  const noteScale = Math.min(textScale, 1.2);
+  const noteScale = Math.min(textScale, 1.15);
   const spoken = range
     ? `${dates.range(range, { weekdays: true })}, ${t('days', { count: dayCount(range) })}. ${note}`
     : note;

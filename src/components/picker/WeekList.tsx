@@ -7,6 +7,7 @@ import { usePickerDrag } from '@/hooks/usePickerDrag';
 import { useSteadyHandler } from '@/hooks/useSteadyHandler';
 import type { WeekScroll } from '@/hooks/useWeekScroll';
 import type { Day } from '@/lib/types';
+import { firstDayOf } from '@/utils/days';
 import { sequence } from '@/utils/numbers';
 import type { OccurrenceLookup } from '@/utils/occurrences';
 import type { PickerMetrics } from '@/utils/pickerMetrics';
@@ -48,7 +49,8 @@ export default function WeekList(props: WeekListProps): ReactElement {
   const isFocusNear = rows.includes(focusedRow);
   if (!isFocusNear) rows.splice(focusedRow < rows[0] ? 0 : rows.length, 0, focusedRow);
 
-  const tabStop = (isFocusNear ? focusedDay : undefined) ?? grid.dayAt(scroll.topRow, 0);
+  const firstDay = Math.max(firstDayOf(scroll.shownMonth), grid.dayAt(scroll.firstDrawnRow, 0));
+  const tabStop = (isFocusNear ? focusedDay : undefined) ?? firstDay;
   const tabRow = isCovered ? null : grid.rowOf(tabStop);
   const nameRow = grid.nameRowOf(scroll.shownMonth);
   const [firstChosenRow, lastChosenRow] = range ? [range.start, range.end].map(grid.rowOf) : [];

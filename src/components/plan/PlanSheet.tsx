@@ -34,6 +34,7 @@ export default function PlanSheet(params: Routes['PlanEditor']): ReactElement {
   // Saving the fifth plan must not flash the notice as the sheet slides away.
   const [openedLocked] = useState(!plan && !mayAddPlan);
 
+  const width = Math.min(frame.width, COLUMN_WIDTH) - 32;
   const height = frame.height - insets.top - insets.bottom;
   const isShort = height < SHORT_SCREEN;
   const isOneRow = isShort || textScale > 1.15;
@@ -71,11 +72,11 @@ export default function PlanSheet(params: Routes['PlanEditor']): ReactElement {
     >
       <TitleField control={form.control} height={isShort ? 44 : 50} takesFocus={startsWithTitle} />
       <FormError control={form.control} />
-      <KindField control={form.control} isOneRow={isOneRow} />
+      <KindField control={form.control} width={width} isOneRow={isOneRow} />
       <RangePicker
         initialRange={form.initial.range}
         planId={form.planId}
-        width={Math.min(frame.width, COLUMN_WIDTH) - 32}
+        width={width}
         maxHeight={Math.min(height - abovePicker, TALLEST_CONTENT)}
         isShort={isShort}
         onChange={form.handleRange}

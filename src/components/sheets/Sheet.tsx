@@ -1,4 +1,3 @@
-import BottomSheet from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,17 +5,16 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import type { Question } from '@/atoms/messages';
 import { useDisplay } from '@/hooks/useDisplay';
 import { SHEET_SLIDE_MS, useSheetDismissal } from '@/hooks/useSheetDismissal';
-import { COLUMN_WIDTH } from '@/lib/constants';
 import { focusByTestId } from '@/platform/focus';
 import { clamp } from '@/utils/numbers';
 
 import FadeIn from '../views/FadeIn';
-import SheetBackground from './SheetBackground';
 import SheetHeader, {
   SHEET_HEADER_HEIGHT,
   type SheetHeading,
   SheetHeadingContext
 } from './SheetHeader';
+import SlidingPanel from './SlidingPanel';
 
 type SheetProps = SheetHeading & {
   testID: string;
@@ -60,22 +58,13 @@ export default function Sheet(props: SheetProps): ReactElement {
         <Pressable accessible={false} tabIndex={-1} className="flex-1" onPress={dismiss} />
       </FadeIn>
       <SheetHeadingContext value={{ ...heading, onClose: dismiss }}>
-        <BottomSheet
+        <SlidingPanel
           ref={sheetRef}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
           snapPoints={snapPoints}
-          enableDynamicSizing={false}
-          enableContentPanningGesture={false}
-          enableOverDrag={false}
-          enablePanDownToClose
           animateOnMount={!reducesMotion}
           animationConfigs={SLIDE}
           handleComponent={SheetHeader}
-          backgroundComponent={SheetBackground}
-          backgroundStyle={{ backgroundColor: palette.sheet }}
-          style={{ marginHorizontal: Math.max(frame.width - COLUMN_WIDTH, 0) / 2 }}
+          color={palette.sheet}
           onClose={dismiss}
         >
           <View
@@ -84,7 +73,7 @@ export default function Sheet(props: SheetProps): ReactElement {
           >
             {children}
           </View>
-        </BottomSheet>
+        </SlidingPanel>
       </SheetHeadingContext>
     </View>
   );

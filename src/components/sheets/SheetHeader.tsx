@@ -6,7 +6,7 @@ import { useDisplay } from '@/hooks/useDisplay';
 import RoundButton from '../buttons/RoundButton';
 import Typography from '../text/Typography';
 
-export const SHEET_HEADER_HEIGHT = 60;
+export const SHEET_HEADER_HEIGHT = 58;
 
 export type SheetHeading = {
   title: string;

@@ -13,7 +13,7 @@ export default function Measured(props: { children: (size: Size) => ReactNode })
   }
 
   return (
-    <View className="flex-1" onLayout={handleLayout}>
+    <View testID="measured" className="flex-1" onLayout={handleLayout}>
       {size && props.children(size)}
     </View>
   );

@@ -94,7 +94,7 @@ const messages = {
   'plan.repeats': 'Repeats every year',
   'plan.since': 'Every year since %{year}',
   'plan.once': 'Does not repeat',
-  'plan.limitAhead': 'Your 5 free plans are used: saving needs an unlock',
+  'plan.limitAhead': '5 free plans used: unlock to save',
   'plan.discardTitle': 'Discard your changes?',
   'plan.discardBody': 'They have not been saved.',
   'plan.discard': 'Discard',

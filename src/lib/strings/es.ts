@@ -95,7 +95,7 @@ const messages: Strings['messages'] = {
   'plan.repeats': 'Se repite cada año',
   'plan.since': 'Cada año desde %{year}',
   'plan.once': 'No se repite',
-  'plan.limitAhead': 'Ya usaste tus 5 planes gratis: guardar requiere desbloquear',
+  'plan.limitAhead': 'Ya usaste tus 5 planes gratis',
   'plan.discardTitle': '¿Descartar los cambios?',
   'plan.discardBody': 'Todavía no se han guardado.',
   'plan.discard': 'Descartar',

@@ -1,0 +1,93 @@
+import { FAMILY, plan } from '../support/plans.mjs';
+import { expect, test } from './harness.mjs';
+
+const TABLE = [
+  {
+    birthdaysFree: false,
+    days: 270,
+    stretches: 17,
+    first: /20 JAN – 12 FEB24 days/,
+    weekends: 31,
+    july: 19
+  },
+  {
+    birthdaysFree: true,
+    days: 273,
+    stretches: 14,
+    first: /6 JAN – 12 FEB38 days/,
+    weekends: 32,
+    july: 20
+  }
+];
+
+for (const { birthdaysFree, days, stretches, first, weekends, july } of TABLE) {
+  test(`the family year's free days, with birthdays free: ${birthdaysFree}`, async ({ app }) => {
+    await app.open({ plans: FAMILY });
+    await app.tap('free-toggle');
+    if (birthdaysFree) await app.tap('free-yearly-switch');
+    await expect(app.all('stretch-')).toHaveCount(stretches);
+    await app.tap('free-filter-14');
+    await expect(app.all('stretch-').first()).toHaveText(first);
+    await app.tap('free-filter-weekends');
+    await expect(app.get('free-count')).toHaveText(`${weekends} free weekends`);
+    await app.page.reload();
+    await expect(app.get('free-toggle')).toHaveText(`${days} free days left`);
+    await expect(app.get('heading-July')).toHaveText(`July${july} free`);
+  });
+}
+
+test('two free weeks in summer are booked in four taps and a name', async ({ app }) => {
+  await app.open({ plans: FAMILY, unlocked: true, view: 'year' });
+  await app.tap('free-toggle', 'free-filter-14');
+  await expect(app.page.getByLabel(/^36 free days/)).toHaveCount(1);
+  await app.tap('add-stretch-2027-08-12');
+  await app.save('Summer');
+  expect((await app.storedPlans()).pop()).toMatchObject({
+    startDate: '2027-08-12',
+    endDate: '2027-08-25'
+  });
+  await expect(app.get('free-toggle')).toHaveText('256 free days left');
+});
+
+test('the sheet pulls up, and a row lowers it and brings its stretch into sight', async ({
+  app
+}) => {
+  await app.open({ plans: FAMILY });
+  await app.tap('free-toggle');
+  await expect(app.get('free-grabber')).toBeInViewport();
+  const low = await app.centre('free-grabber');
+  await app.finger.swipe(low, { x: low.x, y: 200 });
+  await expect(app.get('stretch-2027-06-07')).toBeInViewport();
+  await app.tap('stretch-2027-06-07');
+  await expect(app.page.getByLabel(/^17 free days/)).toBeInViewport();
+  await expect
+    .poll(async () => Math.round((await app.centre('free-grabber')).y))
+    .toBe(Math.round(low.y));
+  await app.page.goBack();
+  await expect(app.get('free-list')).toBeHidden();
+});
+
+test('a filter with no match says so', async ({ app }) => {
+  await app.open({ plans: [plan('Away', '01-10', '12-31')] });
+  await app.tap('free-toggle', 'free-filter-7');
+  await expect(app.get('free-no-match')).toContainText('2027');
+});
+
+test('a screen reader meets plans and stretches in date order', async ({ app }) => {
+  await app.open({ plans: FAMILY });
+  await app.scrollTo('07-10');
+  const labels = await app
+    .get('month-2027-07')
+    .locator('[aria-label]')
+    .evaluateAll((items) => items.map((item) => item.ariaLabel.split(',')[0]));
+  expect(labels).toEqual([
+    '5 free days',
+    'Grandma',
+    '6 free days',
+    'Lisbon',
+    'Fado night',
+    'Cousins visit',
+    '11 free days',
+    'Road trip north'
+  ]);
+});

@@ -1,0 +1,36 @@
+// Stand-ins for the native side. They show what the app asks of each library, not how a phone answers.
+
+jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('expo-file-system', () => require('./memoryFiles'));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(), printAsync: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
+jest.mock('@/platform/appConfig', () => ({ readDownloadUrl: () => 'https://example.com/app' }));
+
+// Moti and the stack navigator touch deprecated exports as they load.
+const { warn } = console;
+console.warn = (text, ...rest) =>
+  /^(SafeAreaView|InteractionManager) has been deprecated/.test(text) || warn(text, ...rest);
+
+beforeEach(() => {
+  const { getCalendars, getLocales } = require('expo-localization');
+  const { accountStore, appStore } = require('@/platform/keyValue');
+
+  jest.clearAllMocks();
+  jest.spyOn(require('react-native').PixelRatio, 'getFontScale').mockReturnValue(1);
+  jest.useFakeTimers({ now: new Date('2027-01-06T10:00:00Z') });
+  getLocales.mockReturnValue([{ languageCode: 'en', regionCode: 'GB' }]);
+  getCalendars.mockReturnValue([{ timeZone: 'Europe/Madrid', firstWeekday: 2 }]);
+  appStore.clearAll();
+  accountStore.clearAll();
+  require('./memoryFiles').disk.clear();
+});

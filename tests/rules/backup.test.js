@@ -1,0 +1,123 @@
+import { readFileSync } from 'node:fs';
+
+import fc from 'fast-check';
+
+import { fitsInBackup, readBackup, writeBackup } from '@/utils/backup';
+import { faultCause } from '@/utils/phrases';
+import { checkPlans, mergePlans } from '@/utils/planList';
+import { draftSchema } from '@/utils/planSchema';
+import { createTranslator } from '@/utils/translator';
+
+import { backupOf, FAMILY, fillerPlans, plan } from '../support/plans.mjs';
+import { anyPlans, range } from './samples';
+
+const read = (content) => readBackup(new Uint8Array(Buffer.from(content)));
+const causeOf = (content) => faultCause(createTranslator('en'), read(content).fault);
+const lisbon = plan('Lisbon', '07-10', '07-14');
+
+test('a version 1 backup opens whole', () => {
+  const file = readFileSync('tests/fixtures/backup-v1.json');
+  expect(read(file).plans).toEqual(JSON.parse(file).plans);
+  expect(read(file).plans).toHaveLength(7);
+});
+
+test('export then import gives identical plans', () => {
+  fc.assert(
+    fc.property(anyPlans, (plans) => void expect(read(writeBackup(plans, 0))).toEqual({ plans }))
+  );
+});
+
+test('a damaged backup is refused, or else holds only valid plans', () => {
+  const clean = Buffer.from(writeBackup(FAMILY.slice(0, 4), 0));
+  const anyDamage = fc.record({
+    at: fc.nat(clean.length),
+    cut: fc.nat(3),
+    put: fc.oneof(fc.uint8Array({ maxLength: 2 }), fc.nat(99).map(String))
+  });
+  const outcomes = new Set();
+  fc.assert(
+    fc.property(anyDamage, ({ at, cut, put }) => {
+      const damaged = Buffer.concat([
+        clean.subarray(0, at),
+        Buffer.from(put),
+        clean.subarray(at + cut)
+      ]);
+      const { plans } = read(damaged);
+      outcomes.add(Boolean(plans));
+      if (!plans) return void expect(causeOf(damaged)).not.toMatch(/undefined|missing/);
+      expect(checkPlans(plans)).toEqual({ plans });
+      expect(plans).toHaveLength(4);
+    }),
+    { numRuns: 3000 }
+  );
+  expect(outcomes.size).toBe(2);
+});
+
+test('a byte-order mark, line ends, spacing, key order and unknown keys change nothing', () => {
+  const plans = FAMILY.map((one) => ({
+    colour: 'red',
+    ...Object.fromEntries(Object.entries(one).reverse())
+  }));
+  const text = JSON.stringify(
+    { plans, note: 1, version: 1, format: 'yearplans-backup' },
+    null,
+    '\t'
+  );
+  expect(read(`\uFEFF${text.replaceAll('\n', '\r\n')}\r\n`)).toEqual({ plans: FAMILY });
+});
+
+test.each([
+  [{ endDate: '2027-07-09' }, 'Plan 2 (Lisbon) ends before it starts.'],
+  [{ endDate: '2028-07-10' }, 'Plan 2 (Lisbon) lasts more than 366 days.'],
+  [{ startDate: '2027-02-29' }, 'needs real dates'],
+  [{ startDate: '1899-12-31' }, 'needs real dates'],
+  [{ endDate: '2101-01-01' }, 'needs real dates'],
+  [{ endDate: '14/07/2027' }, 'needs real dates'],
+  [{ endDate: undefined }, 'needs real dates'],
+  [{ title: '  ' }, 'Plan 2 has no name.'],
+  [{ title: 'a'.repeat(61) }, 'more than 60 characters'],
+  [{ kind: 'meeting' }, 'has no valid “kind”'],
+  [{ repeatsYearly: true }, 'does not match its kind'],
+  [{ id: FAMILY[0].id }, 'the same id as an earlier plan']
+])('a plan with %j is refused with its cause', (change, cause) => {
+  expect(causeOf(backupOf([FAMILY[0], { ...lisbon, ...change }]))).toContain(cause);
+});
+
+test.each([
+  ['another format', backupOf([], { format: 'other' }), 'not a Yearly Planner backup'],
+  ['a newer version', backupOf([], { version: 2, plans: {} }), 'newer version'],
+  ['a cut file', backupOf(FAMILY).slice(0, -9), 'not complete JSON'],
+  ['another encoding', Buffer.from(backupOf([plan('Año', '01-01')]), 'latin1'), 'UTF-8'],
+  ['a null plan', backupOf([null]), 'Plan 1 has no valid'],
+  ['too many plans', backupOf(fillerPlans(20_001)), 'more than 20,000 plans']
+])('%s is refused', (_, content, cause) => {
+  expect(causeOf(content)).toContain(cause);
+});
+
+test('the form and the import both count an emoji as one character', () => {
+  const verdicts = [60, 61].map((length) => {
+    const title = '👨‍👩‍👧'.repeat(length);
+    return [
+      draftSchema.safeParse({ title, kind: 'trip', range: range('01-01') }).success,
+      'plans' in read(backupOf([{ ...lisbon, title }]))
+    ];
+  });
+  expect(verdicts).toEqual([
+    [true, true],
+    [false, false]
+  ]);
+});
+
+test('a list that no import could take does not fit in a backup', () => {
+  const most = fillerPlans(20_000);
+  expect(fitsInBackup(most)).toBe(true);
+  expect(fitsInBackup([...most, lisbon])).toBe(false);
+  expect(fitsInBackup(most.map((one) => ({ ...one, title: '👨‍👩‍👧'.repeat(60) })))).toBe(false);
+});
+
+test('a merge keeps the stored plan when an id comes again', () => {
+  expect(mergePlans([lisbon], [{ ...lisbon, title: 'Other' }, FAMILY[0]])).toEqual([
+    lisbon,
+    FAMILY[0]
+  ]);
+});
