@@ -6,6 +6,34 @@ module.exports = {
   presets: [require('nativewind/preset')],
   content: ['./app/**/*.tsx', './src/**/*.tsx'],
   darkMode: 'class',
+
+  // Layout only. The rest add rules for `*`, which slow the styling of every day and bar.
+  corePlugins: [
+    'alignItems',
+    'alignSelf',
+    'borderRadius',
+    'borderWidth',
+    'flex',
+    'flexDirection',
+    'flexGrow',
+    'flexShrink',
+    'flexWrap',
+    'gap',
+    'height',
+    'inset',
+    'justifyContent',
+    'margin',
+    'maxWidth',
+    'minHeight',
+    'minWidth',
+    'opacity',
+    'overflow',
+    'padding',
+    'position',
+    'textAlign',
+    'width'
+  ],
+
   theme: {
     spacing: Object.fromEntries(steps.map((step) => [step, `${step * 4}px`])),
     extend: { borderRadius: { group: '14px' }, maxWidth: { column: '560px' } }

@@ -32,6 +32,9 @@ export type RangeDrag = {
 // After a stall, scrolling goes on from where it was and does not leap.
 const LONGEST_FRAME_MS = 50;
 
+// At its usual distance, a swipe that lands exactly on the slop would start a drag without a hold.
+const OUT_OF_REACH = 10_000;
+
 /** Hold, then drag across days: the one gesture behind every view and the picker. */
 export function useRangeDrag(testID: string, handlers: RangeDragHandlers): RangeDrag {
   const latest = useLatest(handlers);
@@ -86,7 +89,10 @@ export function useRangeDrag(testID: string, handlers: RangeDragHandlers): Range
         .onUpdate((event) => follow(toArea(event)))
         .onEnd((event, isSuccess) => end(toArea(event), isSuccess));
 
-    const hold = Gesture.Pan().withTestId(testID).activateAfterLongPress(HOLD_MS);
+    const hold = Gesture.Pan()
+      .withTestId(testID)
+      .activateAfterLongPress(HOLD_MS)
+      .minDistance(OUT_OF_REACH);
     return { hold: drive(hold, ({ x, y }) => ({ x, y })), drive };
   }, [latest, testID]);
 

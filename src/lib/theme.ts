@@ -11,6 +11,9 @@ export const FONTS = {
   icons: 'PlannerIcons'
 } as const;
 
+/** Nunito's own. With less, iOS stops centring the text and shaves its accents. */
+export const LINE_HEIGHT_EMS = 1.365;
+
 export const KIND_ICONS: Record<Kind, IconName> = {
   trip: 'airplane',
   getaway: 'beach',

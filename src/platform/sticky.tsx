@@ -17,6 +17,7 @@ export type StickyProps = {
   inset: number;
   travel: number;
   height: number;
+  zIndex?: number;
   children: ReactNode;
 };
 
@@ -43,15 +44,15 @@ export function StickyScrollView({ onScroll, ...props }: StickyScrollViewProps):
   );
 }
 
-/** Stays in sight, over its siblings, while its parent scrolls off the top. */
-export function Sticky({ from, travel, height, children }: StickyProps): ReactElement {
+/** Stays in sight while its parent scrolls off the top. */
+export function Sticky({ from, travel, height, zIndex, children }: StickyProps): ReactElement {
   const translateY = useContext(OffsetContext).interpolate({
     inputRange: [from, from + travel],
     outputRange: [0, travel],
     extrapolate: 'clamp'
   });
   return (
-    <Animated.View style={{ height, zIndex: 1, transform: [{ translateY }] }}>
+    <Animated.View style={{ height, zIndex, transform: [{ translateY }] }}>
       {children}
     </Animated.View>
   );

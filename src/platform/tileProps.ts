@@ -9,7 +9,7 @@ export type TileStyle = Pick<
   | 'width'
   | 'height'
   | 'paddingBottom'
-  | 'opacity'
+  | 'zIndex'
   | 'overflow'
   | 'borderWidth'
   | 'borderTopWidth'
@@ -24,6 +24,9 @@ export type TileStyle = Pick<
   | 'lineHeight'
   | 'textAlign'
 > & { color?: string; backgroundColor?: string; borderColor?: string; transform?: string };
+
+/** For a tile with many children: a browser then reuses its painting while others change. */
+export const PAINTED_APART: TileStyle = { zIndex: 0 };
 
 export type TileProps = {
   style: TileStyle;

@@ -1,9 +1,16 @@
 .tile {
   position: absolute;
-  isolation: isolate;
+  box-sizing: border-box;
+  padding: 0;
+  border: 0 solid;
+  background: none;
   white-space: pre;
   text-align: left;
   outline-offset: -2px;
+}
+
+button.tile {
+  cursor: pointer;
 }
 
 button.tile:active {

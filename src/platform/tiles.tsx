@@ -3,7 +3,8 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import type { TileProps, TileSpanProps, TileTextProps } from './tileProps';
 
-// The calendars draw hundreds of positioned boxes and texts, so they use these lean ones.
+// The calendars draw hundreds of positioned boxes and texts, so they use these lean ones,
+// which skip NativeWind's wrapper.
 
 const styles = StyleSheet.create({
   tile: { position: 'absolute' },
@@ -11,7 +12,7 @@ const styles = StyleSheet.create({
 });
 
 export function Tile({ style, label, onPress, ...rest }: TileProps): ReactElement {
-  if (!onPress) return <View style={[styles.tile, style]} {...rest} />;
+  if (!onPress) return <View cssInterop={false} style={[styles.tile, style]} {...rest} />;
   return (
     <Pressable
       role="button"
@@ -28,6 +29,7 @@ export function TileText(props: TileTextProps): ReactElement {
   const { style, testID, label, lines, isSelected, onPress, children } = props;
   return (
     <Text
+      cssInterop={false}
       testID={testID}
       role={onPress ? 'button' : undefined}
       aria-label={label}
@@ -46,5 +48,9 @@ export function TileText(props: TileTextProps): ReactElement {
 
 /** A run of text in another style, inside a `TileText`. */
 export function TileSpan({ style, children }: TileSpanProps): ReactElement {
-  return <Text style={style}>{children}</Text>;
+  return (
+    <Text cssInterop={false} style={style}>
+      {children}
+    </Text>
+  );
 }

@@ -21,7 +21,11 @@ export const guardTouches: TouchGuard = (view, isDragging) => {
   let wasNoTap = false;
 
   function keepStill(event: Event): void {
-    if (isDragging() && event.cancelable) event.preventDefault();
+    if (!isDragging()) return;
+    if (event.cancelable) event.preventDefault();
+
+    // Gesture-handler follows pointer events, so nothing else needs this one.
+    event.stopPropagation();
   }
 
   function handleDown({ clientX, clientY, target }: PointerEvent): void {
@@ -54,7 +58,7 @@ export const guardTouches: TouchGuard = (view, isDragging) => {
 
   area.addEventListener('pointerdown', handleDown, options);
   area.addEventListener('pointerup', handleUp, options);
-  area.addEventListener('touchmove', keepStill, options);
+  window.addEventListener('touchmove', keepStill, options);
   area.addEventListener('touchend', dropClick, options);
   area.addEventListener('click', dropClick, options);
   area.addEventListener('contextmenu', (event) => event.preventDefault(), options);

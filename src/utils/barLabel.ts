@@ -1,8 +1,7 @@
+import { LINE_HEIGHT_EMS } from '@/lib/theme';
 import type { Size } from '@/lib/types';
 
 import { textWidth } from './textFit';
-
-export const LINE_HEIGHT_EMS = 1.3;
 
 /** The space that an icon takes before a title. */
 export const ICON_EMS = 1.35;

@@ -52,7 +52,7 @@ test('every drag runs on JS, since a worklet that reached atoms or luxon would c
   expect(getByGestureTestId('create-drag').config).toEqual(
     expect.objectContaining({ runOnJS: true, activateAfterLongPress: 300 })
   );
-  expect(getByGestureTestId('create-drag').config.minDist).toBeUndefined();
+  expect(getByGestureTestId('create-drag').config.minDist).toBeGreaterThan(2000);
 });
 
 test('Quarter, Year and the free days draw the family year', async () => {

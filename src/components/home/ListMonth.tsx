@@ -40,7 +40,7 @@ function ListMonth({ freeDays, ...box }: ListMonthProps): ReactElement {
   return (
     <Tile style={{ left: 0, top, width, height: headingHeight + rowsHeight }}>
       {box.isDrawn ? (
-        <Sticky from={top} inset={0} travel={rowsHeight} height={headingHeight}>
+        <Sticky from={top} inset={0} travel={rowsHeight} height={headingHeight} zIndex={1}>
           {heading}
         </Sticky>
       ) : (

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { FONTS, KIND_ICONS } from '@/lib/theme';
+import { FONTS, KIND_ICONS, LINE_HEIGHT_EMS } from '@/lib/theme';
 import type { Plan } from '@/lib/types';
 import { TileSpan, TileText } from '@/platform/tiles';
-import { type BarLabel, ICON_EMS, LINE_HEIGHT_EMS } from '@/utils/barLabel';
+import { type BarLabel, ICON_EMS } from '@/utils/barLabel';
 import { iconLetter } from '@/utils/icons';
 
 import TurnedText from './TurnedText';

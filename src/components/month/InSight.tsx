@@ -21,7 +21,9 @@ const SHORT_BOX = TOUCH_SIZE * 3;
 /** In the Day list, keeps a label in sight for as long as the box that it labels is. */
 export default function InSight({ place, parent, height, children }: InSightProps): ReactNode {
   const travel = parent.height - height;
-  if (!place || parent.height <= SHORT_BOX) return children;
+
+  // With no travel, iOS would divide by zero.
+  if (!place || parent.height <= SHORT_BOX || travel < 1) return children;
   const inset = place.headingHeight;
   return (
     <Sticky from={place.top + parent.top - inset} inset={inset} travel={travel} height={height}>

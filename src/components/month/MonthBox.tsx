@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
+import { PAINTED_APART } from '@/platform/tileProps';
 import { Tile } from '@/platform/tiles';
 import { monthRange, monthToIso } from '@/utils/days';
 import { dayCount } from '@/utils/ranges';
@@ -22,7 +23,15 @@ function MonthBox({ left, top, isDrawn, ...grid }: MonthBoxProps): ReactElement 
   return (
     <Tile
       testID={`month-${monthToIso(month)}`}
-      style={{ left, top, width: scale.width, height, backgroundColor: palette.group, ...corners }}
+      style={{
+        left,
+        top,
+        width: scale.width,
+        height,
+        backgroundColor: palette.group,
+        ...PAINTED_APART,
+        ...corners
+      }}
     >
       {isDrawn && <MonthGrid {...grid} />}
     </Tile>

@@ -2,6 +2,7 @@ import { memo, type ReactElement, useMemo } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
 import type { Day, DayRange } from '@/lib/types';
+import { PAINTED_APART } from '@/platform/tileProps';
 import { Tile } from '@/platform/tiles';
 import { sequence } from '@/utils/numbers';
 import type { OccurrenceLookup } from '@/utils/occurrences';
@@ -50,7 +51,7 @@ function PickerWeek(props: PickerWeekProps): ReactElement {
   }
 
   return (
-    <Tile style={{ left: 0, top: row * rowHeight, width, height: rowHeight }}>
+    <Tile style={{ left: 0, top: row * rowHeight, width, height: rowHeight, ...PAINTED_APART }}>
       {namesMonth && !hidesName && (
         <PickerMonthName
           month={month}

@@ -39,7 +39,7 @@ function RangeSummary({ choice, lookup, width, onAction }: RangeSummaryProps): R
   const isAllFree = range !== null && !notice && !kind;
   const note =
     range && !notice ? overlapNote(t, range, overlapped) : t(`picker.${notice ?? 'hint'}`);
-  const noteScale = Math.min(textScale, 1.15);
+  const noteScale = Math.min(textScale, 1.1);
   const spoken = range
     ? `${dates.range(range, { weekdays: true })}, ${t('days', { count: dayCount(range) })}. ${note}`
     : note;
@@ -67,7 +67,7 @@ function RangeSummary({ choice, lookup, width, onAction }: RangeSummaryProps): R
           <Typography variant="heading">{t('picker.chooseDates')}</Typography>
         )}
       </View>
-      <View className="-mt-1 flex-row items-center gap-1.5" style={{ minHeight: 36 * noteScale }}>
+      <View className="-mt-1.5 flex-row items-center gap-1.5" style={{ minHeight: 40 * noteScale }}>
         {kind && <Glyph name={KIND_ICONS[kind]} size={16} color={palette.kinds[kind].edge} />}
         {isAllFree && <Glyph name="check" size={16} color={palette.free} />}
         <Typography

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
-import { type ColorName, FONTS } from '@/lib/theme';
+import { type ColorName, FONTS, LINE_HEIGHT_EMS } from '@/lib/theme';
 
 const VARIANTS = {
   display: { fontSize: 32, fontFamily: FONTS.heavy },
@@ -15,8 +15,6 @@ const VARIANTS = {
   caption: { fontSize: 14, fontFamily: FONTS.medium },
   small: { fontSize: 12, fontFamily: FONTS.bold }
 };
-
-const LINE_HEIGHT_EMS = 1.25;
 
 type TypographyProps = TextProps & {
   variant: keyof typeof VARIANTS;
@@ -32,7 +30,7 @@ export default function Typography(props: TypographyProps): ReactElement {
 
   const { fontFamily } = VARIANTS[variant];
   const fontSize = VARIANTS[variant].fontSize * Math.min(textScale, maxScale);
-  const lineHeight = Math.round(fontSize * LINE_HEIGHT_EMS);
+  const lineHeight = Math.ceil(fontSize * LINE_HEIGHT_EMS);
 
   return (
     <Text

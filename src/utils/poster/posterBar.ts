@@ -1,7 +1,7 @@
 import fontData from '@/lib/generated/fontData.json';
-import { KIND_ICONS, type Palette } from '@/lib/theme';
+import { KIND_ICONS, LINE_HEIGHT_EMS, type Palette } from '@/lib/theme';
 
-import { type BarLabel, ICON_EMS, LINE_HEIGHT_EMS } from '../barLabel';
+import { type BarLabel, ICON_EMS } from '../barLabel';
 import type { Bar } from '../monthGeometry';
 import { fitText } from '../textFit';
 import { baseline, boxPath, element, rounded, textElement } from './svgMarkup';
