@@ -53,6 +53,7 @@ const lightColors = {
   onAccent: WHITE,
   free: '#1B7535',
   freeTint: '#D5F3DD',
+  freeVeil: '#1B75350C',
 
   danger: '#C01C28',
   scrim: '#00000066'
@@ -93,6 +94,7 @@ export const PALETTES: Record<Theme, Palette> = {
     onAccent: BLACK,
     free: '#30D158',
     freeTint: '#12391E',
+    freeVeil: '#30D1581A',
 
     danger: '#FF6961',
     scrim: '#000000AA',

@@ -1,13 +1,15 @@
 import { LINE_HEIGHT_EMS } from '@/lib/theme';
 import type { Size } from '@/lib/types';
 
-import { textWidth } from './textFit';
+import { clamp } from './numbers';
+import { textWidth, wrapText } from './textFit';
 
 /** The space that an icon takes before a title. */
 export const ICON_EMS = 1.35;
 
 const SMALLEST_FONT = 5;
 const SMALLEST_ICON = 6;
+const MOST_LINES = 3;
 const WIDE_BAR_EMS = 6.4;
 
 // With less room than this, a cut title is only a letter and an ellipsis.
@@ -38,8 +40,12 @@ function labelAcross(title: string, bar: Size, largestFont: number, rowHeight: n
 
   const lineHeight = fontSize * LINE_HEIGHT_EMS;
   const margins = Math.max(Math.min(bar.height, rowHeight) - lineHeight, 0);
-  const wraps = isWide && title.includes(' ') && textWidth(title, fontSize) > titleRoom;
-  const lines = wraps && bar.height >= margins + lineHeight * 2 ? 2 : 1;
+  const linesWithRoom = clamp(
+    Math.floor((bar.height - margins) / lineHeight + 0.01),
+    1,
+    MOST_LINES
+  );
+  const lines = linesWithRoom > 1 ? wrapText(title, fontSize, titleRoom, linesWithRoom).length : 1;
   const height = Math.min(margins + lineHeight * lines, bar.height);
   return { direction: 'across', fontSize, padding, hasIcon, titleRoom, height, lines };
 }

@@ -2,7 +2,7 @@ import type { Day, DayRange, Month, PlanOccurrence } from '@/lib/types';
 
 import { monthRange, weekendsWithin, yearRange } from './days';
 import type { OccurrenceLookup } from './occurrences';
-import { covers, dayCount, intersection, totalDays } from './ranges';
+import { covers, dayCount, gapsBetween, intersection, totalDays } from './ranges';
 
 export const FREE_FILTERS = ['any', 'weekends', '7', '14'] as const;
 
@@ -17,19 +17,6 @@ export type StretchPart = DayRange & {
   hasMostRoom: boolean;
 };
 
-/** The longest runs of days inside `bounds` that none of the sorted `busy` ranges covers. */
-export function freeStretches(busy: DayRange[], bounds: DayRange): DayRange[] {
-  const stretches: DayRange[] = [];
-  let start = bounds.start;
-  for (const range of busy) {
-    if (range.start > bounds.end) break;
-    if (range.start > start) stretches.push({ start, end: range.start - 1 });
-    start = Math.max(start, range.end + 1);
-  }
-  if (start <= bounds.end) stretches.push({ start, end: bounds.end });
-  return stretches;
-}
-
 /** Narrows a lookup to the occurrences that make a day busy. */
 export function busyOnly(lookup: OccurrenceLookup, yearlyLeaveDayFree: boolean): OccurrenceLookup {
   if (!yearlyLeaveDayFree) return lookup;
@@ -38,7 +25,7 @@ export function busyOnly(lookup: OccurrenceLookup, yearlyLeaveDayFree: boolean):
 
 /** How many days of a range the occurrences cover. */
 export function busyDayCount(occurrences: PlanOccurrence[], range: DayRange): number {
-  return dayCount(range) - totalDays(freeStretches(occurrences, range));
+  return dayCount(range) - totalDays(gapsBetween(occurrences, range));
 }
 
 /** The days of a year that count: in the current year, only today and later. */
@@ -52,12 +39,12 @@ export function findFree(busy: OccurrenceLookup, bounds: DayRange, filter: FreeF
   if (filter === 'weekends') {
     // A weekend belongs to its Saturday, so the Sunday may lie just past the bounds.
     const withSunday = { start: bounds.start, end: bounds.end + 1 };
-    return freeStretches(busy(withSunday), withSunday)
+    return gapsBetween(busy(withSunday), withSunday)
       .flatMap(weekendsWithin)
       .filter((weekend) => dayCount(weekend) === 2);
   }
   const shortest = filter === 'any' ? 1 : Number(filter);
-  return freeStretches(busy(bounds), bounds).filter((stretch) => dayCount(stretch) >= shortest);
+  return gapsBetween(busy(bounds), bounds).filter((stretch) => dayCount(stretch) >= shortest);
 }
 
 /** What a filter asks for out of a match: its first 7 or 14 days, or else all of it. */
@@ -86,7 +73,7 @@ export function partsByMonth(
     const parts = monthDays.flatMap((days, index) => {
       const cut = intersection(stretch, days);
       if (!cut) return [];
-      const room = longest(freeStretches(lookup(cut), cut), (run) => run);
+      const room = longest(gapsBetween(lookup(cut), cut), (run) => run);
       const part = { ...cut, stretch, room, hasMostRoom: false };
       byMonth[index].push(part);
       return part;

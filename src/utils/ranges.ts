@@ -53,3 +53,16 @@ export function runsOf<Value>(
   }
   return runs;
 }
+
+/** The longest runs of days inside `bounds` that none of `ranges`, sorted by start, covers. */
+export function gapsBetween(ranges: DayRange[], bounds: DayRange): DayRange[] {
+  const gaps: DayRange[] = [];
+  let start = bounds.start;
+  for (const range of ranges) {
+    if (range.start > bounds.end) break;
+    if (range.start > start) gaps.push({ start, end: range.start - 1 });
+    start = Math.max(start, range.end + 1);
+  }
+  if (start <= bounds.end) gaps.push({ start, end: bounds.end });
+  return gaps;
+}

@@ -32,3 +32,22 @@ export function fitText(text: string, fontSize: number, room: number): string {
   }
   return kept.trimEnd() + ELLIPSIS;
 }
+
+/** Breaks text between words into at most `mostLines`, and cuts what still does not fit. */
+export function wrapText(
+  text: string,
+  fontSize: number,
+  room: number,
+  mostLines: number
+): string[] {
+  const lines: string[] = [];
+  for (const word of text.split(' ')) {
+    const last = lines.length - 1;
+    const joined = `${lines[last]} ${word}`;
+    const staysOnLine =
+      last >= 0 && (lines.length === mostLines || textWidth(joined, fontSize) <= room);
+    if (staysOnLine) lines[last] = joined;
+    else lines.push(word);
+  }
+  return lines.map((line) => fitText(line, fontSize, room));
+}

@@ -32,7 +32,7 @@ export default function SwitchRow({ text, testID, isOn, onChange }: SwitchRowPro
       className="min-h-11 flex-1 flex-row items-center gap-2"
       onPress={() => onChange?.(!isOn)}
     >
-      <Typography variant="caption" color="second" maxScale={1.2} className="shrink grow">
+      <Typography variant="caption" color="second" maxScale={1.05} className="shrink grow">
         {text}
       </Typography>
       <View

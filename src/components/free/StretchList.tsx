@@ -58,7 +58,13 @@ export default function StretchList({ width, height }: Size): ReactElement {
         />
       </View>
       {matches.length === 0 && (
-        <Typography testID="free-no-match" variant="caption" color="second" className="px-4">
+        <Typography
+          testID="free-no-match"
+          variant="caption"
+          color="second"
+          maxScale={1.1}
+          className="px-4"
+        >
           {t('free.noMatch', { year })}
         </Typography>
       )}

@@ -1,4 +1,5 @@
 import { useAtom } from 'jotai';
+import { MotiView } from 'moti';
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +9,6 @@ import { useDisplay } from '@/hooks/useDisplay';
 import { faultCause } from '@/utils/phrases';
 
 import Typography from '../text/Typography';
-import FadeIn from '../views/FadeIn';
 
 const SHOWN_MS = 4000;
 const SHOWN_WITH_DETAIL_MS = 8000;
@@ -33,7 +33,10 @@ export default function Toast(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <FadeIn
+    <MotiView
+      from={{ opacity: 0 }}
+      animate={{ opacity: 1 }}
+      transition={{ type: 'timing', duration: 160 }}
       style={{
         position: 'absolute',
         left: 16,
@@ -58,6 +61,6 @@ export default function Toast(): ReactElement | null {
           </Typography>
         )}
       </View>
-    </FadeIn>
+    </MotiView>
   );
 }

@@ -7,7 +7,7 @@ import { monthRange, weekdayOf, weekendsWithin } from '@/utils/days';
 import { rowsRect } from '@/utils/monthGeometry';
 import type { ScreenScale } from '@/utils/monthScales';
 import { clamp, sequence } from '@/utils/numbers';
-import { covers, dayCount } from '@/utils/ranges';
+import { covers, dayCount, gapsBetween } from '@/utils/ranges';
 
 import DayColumn from './DayColumn';
 import RowLines from './RowLines';
@@ -20,6 +20,7 @@ export default function MonthRows({ month, scale, lit }: MonthRowsProps): ReactE
 
   const { rowHeight, gutter } = scale;
   const days = monthRange(month);
+  const unlit = gapsBetween(lit, days);
   const rowCount = dayCount(days);
   const todayRow = clamp(today - days.start, -1, rowCount);
   const inset = scale.letters === 'under' ? { x: 7, y: 2 } : { x: 0.5, y: rowHeight * 0.08 };
@@ -48,7 +49,8 @@ export default function MonthRows({ month, scale, lit }: MonthRowsProps): ReactE
     <>
       {shade(lit, palette.freeTint, 'lit-days')}
       {todayRow < 0 && numbers}
-      {shade(weekendsWithin(days), palette.weekendVeil)}
+      {shade(unlit.flatMap(weekendsWithin), palette.weekendVeil)}
+      {shade(lit.flatMap(weekendsWithin), palette.freeVeil)}
       <RowLines
         rowCount={rowCount}
         rowHeight={rowHeight}

@@ -21,7 +21,7 @@ export default function Page(props: { title: string; children: ReactNode }): Rea
     <View className="flex-1" style={{ paddingTop: insets.top, backgroundColor: palette.page }}>
       <View className="w-full max-w-column flex-row items-center gap-3 self-center px-4 pt-2">
         <RoundButton testID="back" icon="chevron-left" label={t('back')} onPress={routes.goBack} />
-        <Typography role="heading" variant="title" maxScale={1.2} className="flex-1">
+        <Typography role="heading" variant="title" maxScale={1.1} className="flex-1">
           {props.title}
         </Typography>
       </View>

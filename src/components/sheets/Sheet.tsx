@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Question } from '@/atoms/messages';
@@ -8,12 +8,12 @@ import { SHEET_SLIDE_MS, useSheetDismissal } from '@/hooks/useSheetDismissal';
 import { focusByTestId } from '@/platform/focus';
 import { clamp } from '@/utils/numbers';
 
-import FadeIn from '../views/FadeIn';
 import SheetHeader, {
   SHEET_HEADER_HEIGHT,
   type SheetHeading,
   SheetHeadingContext
 } from './SheetHeader';
+import SheetScrim from './SheetScrim';
 import SlidingPanel from './SlidingPanel';
 
 type SheetProps = SheetHeading & {
@@ -54,9 +54,7 @@ export default function Sheet(props: SheetProps): ReactElement {
 
   return (
     <View testID={testID} role="dialog" aria-modal aria-label={heading.title} className="flex-1">
-      <FadeIn style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}>
-        <Pressable accessible={false} tabIndex={-1} className="flex-1" onPress={dismiss} />
-      </FadeIn>
+      <Pressable accessible={false} tabIndex={-1} className="flex-1" onPress={dismiss} />
       <SheetHeadingContext value={{ ...heading, onClose: dismiss }}>
         <SlidingPanel
           ref={sheetRef}
@@ -64,6 +62,7 @@ export default function Sheet(props: SheetProps): ReactElement {
           animateOnMount={!reducesMotion}
           animationConfigs={SLIDE}
           handleComponent={SheetHeader}
+          backdropComponent={SheetScrim}
           color={palette.sheet}
           onClose={dismiss}
         >

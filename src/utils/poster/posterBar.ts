@@ -3,7 +3,7 @@ import { KIND_ICONS, LINE_HEIGHT_EMS, type Palette } from '@/lib/theme';
 
 import { type BarLabel, ICON_EMS } from '../barLabel';
 import type { Bar } from '../monthGeometry';
-import { fitText } from '../textFit';
+import { wrapText } from '../textFit';
 import { baseline, boxPath, element, rounded, textElement } from './svgMarkup';
 
 /** The side of the square that the icons' paths are drawn in. */
@@ -26,13 +26,15 @@ function labelMarkup({ rect, occurrence: { plan } }: Bar, label: BarLabel, ink: 
   const origin = isAcross
     ? `translate(${rounded(rect.left)} ${rounded(rect.top + firstLineMiddle)})`
     : `translate(${rounded(rect.left + rect.width / 2)} ${rounded(rect.top)}) rotate(90)`;
-  const title = textElement(fitText(plan.title, fontSize, titleRoom), {
-    x: padding + (hasIcon ? fontSize * ICON_EMS : 0),
-    y: baseline(0, fontSize),
-    'font-size': fontSize,
-    fill: ink
-  });
-  return (hasIcon ? icon : '') + element('g', { transform: origin }, title);
+  const lines = wrapText(plan.title, fontSize, titleRoom, label.lines).map((line, index) =>
+    textElement(line, {
+      x: padding + (hasIcon ? fontSize * ICON_EMS : 0),
+      y: baseline(index * fontSize * LINE_HEIGHT_EMS, fontSize),
+      'font-size': fontSize,
+      fill: ink
+    })
+  );
+  return (hasIcon ? icon : '') + element('g', { transform: origin }, lines.join(''));
 }
 
 export function posterBar(bar: Bar, palette: Palette): string {
