@@ -10,7 +10,7 @@ import { yearlyLeaveDayFreeAtom } from './settings';
 export const showsFreeDaysAtom = atom(false);
 export const freeFilterAtom = atom<FreeFilter>('any');
 
-export const busyLookupAtom = atom((get) => busyOnly(get(lookupAtom), get(yearlyLeaveDayFreeAtom)));
+const busyLookupAtom = atom((get) => busyOnly(get(lookupAtom), get(yearlyLeaveDayFreeAtom)));
 
 const countedDaysAtom = atom((get) => countedDays(get(yearAtom), get(todayAtom)));
 

@@ -31,7 +31,7 @@ export type ChoiceAction =
   | { type: 'quick'; kind: QuickChoice; found: DayRange | null };
 
 /** The range of a drag from `anchor` to `day`, which stops at the longest that a plan may be. */
-export function draggedRange(anchor: Day, day: Day): DayRange {
+function draggedRange(anchor: Day, day: Day): DayRange {
   const reach = MAX_PLAN_DAYS - 1;
   return rangeBetween(anchor, clamp(day, anchor - reach, anchor + reach));
 }

@@ -10,7 +10,7 @@ export const get = (testID) => screen.getAllByTestId(testID, { includeHiddenElem
 export const has = (testID) =>
   screen.queryAllByTestId(testID, { includeHiddenElements: true }).length > 0;
 
-export const storePlans = (plans) => appStore.set('plans', JSON.stringify({ version: 1, plans }));
+const storePlans = (plans) => appStore.set('plans', JSON.stringify({ version: 1, plans }));
 export const storedPlans = () => JSON.parse(appStore.getString('plans') ?? '{"plans":[]}').plans;
 
 /** Lets promises and animations finish, and gives a size to whatever waits for one. */

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { centreOf, createFinger } from './finger.mjs';
 import { KEYS, seedStorage } from './storage.mjs';
 
-export const NOW = '2027-01-06T10:00:00Z';
+const NOW = '2027-01-06T10:00:00Z';
 
 const withYear = (date) => (date.length === 5 ? `2027-${date}` : date);
 

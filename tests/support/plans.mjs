@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-export const FAMILY_FILE = 'tests/fixtures/family-year.json';
+const FAMILY_FILE = 'tests/fixtures/family-year.json';
 export const FAMILY = JSON.parse(readFileSync(FAMILY_FILE, 'utf8')).plans;
 
 const DAY_MS = 86_400_000;

@@ -27,7 +27,7 @@ import RangeSummary from './RangeSummary';
 import WeekdayLetters, { WEEKDAYS_HEIGHT } from './WeekdayLetters';
 import WeekList from './WeekList';
 
-export type RangePickerProps = {
+type RangePickerProps = {
   initialRange: DayRange | null;
   planId: string;
   width: number;
