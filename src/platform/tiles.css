@@ -20,6 +20,7 @@ button.tile:active {
 .tile-line {
   overflow: hidden;
   text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .tile-lines {
@@ -27,6 +28,6 @@ button.tile:active {
   -webkit-box-orient: vertical;
 
   overflow: hidden;
-  white-space: pre-wrap;
+  white-space: normal;
   overflow-wrap: anywhere;
 }

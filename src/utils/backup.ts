@@ -5,15 +5,21 @@ import type { Plan } from '@/lib/types';
 
 import { checkPlans, type ListFault } from './planList';
 
-export type BackupFault = ListFault | { cause: 'tooLarge' | 'notJson' | 'format' | 'newerVersion' };
+export type BackupFault =
+  ListFault | { cause: 'tooLarge' | 'notJson' | 'format' | 'newerVersion' | 'body' };
 export type BackupReading = { plans: Plan[] } | { fault: BackupFault };
 
 const FORMAT = 'yearplans-backup';
 const VERSION = 1;
 const MOST_BYTES_PER_CHARACTER = 3;
 
-const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().positive() });
-const bodySchema = z.object({ plans: z.custom<unknown[]>(Array.isArray) });
+// Checked one after another, so that the first to fail names the cause.
+const formatSchema = z.object({ format: z.literal(FORMAT) });
+const newerSchema = z.object({ version: z.int().gt(VERSION) });
+const bodySchema = z.object({
+  version: z.literal(VERSION),
+  plans: z.custom<unknown[]>(Array.isArray)
+});
 
 export function writeBackup(plans: Plan[], now: number): string {
   const exportedAt = new Date(now).toISOString();
@@ -37,8 +43,8 @@ export function readBackup(bytes: Uint8Array): BackupReading {
     return { fault: { cause: 'notJson' } };
   }
 
-  const header = headerSchema.safeParse(content).data;
-  if (header && header.version > VERSION) return { fault: { cause: 'newerVersion' } };
+  if (!formatSchema.safeParse(content).success) return { fault: { cause: 'format' } };
+  if (newerSchema.safeParse(content).success) return { fault: { cause: 'newerVersion' } };
   const body = bodySchema.safeParse(content).data;
-  return header && body ? checkPlans(body.plans) : { fault: { cause: 'format' } };
+  return body ? checkPlans(body.plans) : { fault: { cause: 'body' } };
 }

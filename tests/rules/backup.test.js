@@ -86,7 +86,8 @@ test.each([
 test.each([
   ['another format', backupOf([], { format: 'other' }), 'not a Yearly Planner backup'],
   ['a newer version', backupOf([], { version: 2, plans: {} }), 'newer version'],
-  ['a cut file', backupOf(FAMILY).slice(0, -9), 'not complete JSON'],
+  ['a cut file', backupOf(FAMILY).slice(0, -9), 'cut short'],
+  ['a version as text', backupOf([], { version: '1' }), '“version” is not a whole number'],
   ['another encoding', Buffer.from(backupOf([plan('Año', '01-01')]), 'latin1'), 'UTF-8'],
   ['a null plan', backupOf([null]), 'Plan 1 has no valid'],
   ['too many plans', backupOf(fillerPlans(20_001)), 'more than 20,000 plans']
