@@ -66,11 +66,12 @@ export function usePlanForm({ plan, range }: Routes['PlanEditor']): PlanForm {
   }
 
   async function save(draft: ValidDraft): Promise<void> {
+    // It would cover a toast or the Paywall.
+    Keyboard.dismiss();
     const outcome = await store.set(savePlanAtom, planFromDraft(draft, identity, Date.now()));
     if (outcome === 'saved') finish();
     if (outcome !== 'locked') return;
     waitsForUnlock.current = true;
-    Keyboard.dismiss();
     routes.navigate('Paywall');
   }
 
