@@ -6,6 +6,8 @@ import { quarterAtom, stepQuarterAtom } from '@/atoms/position';
 import { FIRST_YEAR, LAST_YEAR } from '@/lib/constants';
 import { modulo } from '@/utils/numbers';
 
+import { useSteadyHandler } from './useSteadyHandler';
+
 type QuarterPages = {
   quarter: number;
 
@@ -13,8 +15,8 @@ type QuarterPages = {
   quarterIn: (slot: number) => number | null;
   carouselProps: Pick<
     CarouselProps<number>,
-    'data' | 'loop' | 'onScrollStart' | 'onProgressChange' | 'onSnapToItem'
-  > & { ref: RefObject<CarouselRef | null> };
+    'data' | 'loop' | 'onScrollStart' | 'onProgressChange'
+  > & { ref: RefObject<CarouselRef | null>; onSnapToItem: (page: number) => void };
 };
 
 const SLOTS = [0, 1, 2];
@@ -50,13 +52,14 @@ export function useQuarterPages(): QuarterPages {
     return true;
   }
 
-  function handleSnap(slot: number): void {
+  const handleSnap = useSteadyHandler((page: number): void => {
+    const slot = modulo(page, SLOTS.length);
     if (turnTo(slot)) return setIsSwiping(false);
 
     // The swipe went past 1900 or 2100.
     if (stepBetween(latestFront.current, slot) > 0) ref.current?.prev();
     else ref.current?.next();
-  }
+  });
 
   function quarterIn(slot: number): number | null {
     const shown = quarter + stepBetween(front, slot);

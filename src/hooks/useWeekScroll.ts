@@ -12,7 +12,6 @@ import { type SteeredScroll, useSteeredScroll } from './useSteeredScroll';
 export type WeekScroll = SteeredScroll & {
   height: number;
   contentHeight: number;
-
   firstDrawnRow: number;
   lastDrawnRow: number;
   shownMonth: Month;

@@ -12,4 +12,5 @@ export function focusInput(input: TextInput): void {
 
 // A phone has no keyboard focus to move, and its screen reader keeps its own place.
 export const focusByTestId: (testID: string) => void = () => undefined;
+export const keepTabWithin: (area: View) => (() => void) | undefined = () => undefined;
 export const listenForArrows: ArrowListener = () => undefined;

@@ -1,4 +1,4 @@
-import type { TextInput } from 'react-native';
+import type { TextInput, View } from 'react-native';
 
 import type { ArrowListener } from './focus';
 
@@ -18,6 +18,23 @@ export function focusInput(input: TextInput): void {
 
 export function focusByTestId(testID: string): void {
   document.querySelector<HTMLElement>(`[data-testid="${testID}"]`)?.focus(IN_PLACE);
+}
+
+/** Makes Tab go round inside a sheet, and never to the screen behind it. */
+export function keepTabWithin(view: View): () => void {
+  const area = view as unknown as HTMLElement;
+  function handleKey(event: KeyboardEvent): void {
+    if (event.key !== 'Tab') return;
+    const stops = [...area.querySelectorAll<HTMLElement>('button, input')].filter(
+      (stop) => stop.tabIndex >= 0
+    );
+    if (event.shiftKey) stops.reverse();
+    if (event.target !== stops.at(-1)) return;
+    event.preventDefault();
+    stops[0].focus();
+  }
+  area.addEventListener('keydown', handleKey, true);
+  return () => area.removeEventListener('keydown', handleKey, true);
 }
 
 export const listenForArrows: ArrowListener = (view, onStep) => {

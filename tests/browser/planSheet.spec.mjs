@@ -29,7 +29,8 @@ test('the yearly switch is on and locked for a birthday, and hidden for a trip',
 const WAYS_OUT = {
   'the close button': (app) => app.tap('plan-close'),
   'a swipe down': (app) => app.finger.swipe({ x: 195, y: 55 }, { x: 195, y: 700 }),
-  'a tap outside': (app) => app.page.touchscreen.tap(195, 6),
+  'a tap outside': (app) =>
+    app.page.waitForTimeout(300).then(() => app.page.touchscreen.tap(195, 6)),
   Back: (app) => app.page.goBack(),
   Escape: (app) => app.page.keyboard.press('Escape')
 };
@@ -93,4 +94,24 @@ test('a save keeps what a second tab has stored', async ({ app }) => {
   await app.save('Mine');
   expect((await app.storedPlans()).map(({ title }) => title)).toEqual(['Theirs', 'Mine']);
   await expect(app.bar('07', 'Theirs')).toBeVisible();
+});
+
+test('Tab goes round inside the sheet', async ({ app }) => {
+  await app.open();
+  await app.openSheet();
+  for (const [key, next] of [
+    ['Tab', 'plan-save'],
+    ['Tab', 'plan-title'],
+    ['Shift+Tab', 'plan-save']
+  ]) {
+    await app.page.keyboard.press(key);
+    await expect(app.get(next)).toBeFocused();
+  }
+});
+
+test('the sheet fits a window that was resized', async ({ app }) => {
+  await app.open();
+  await app.page.setViewportSize({ width: 360, height: 640 });
+  await app.openSheet();
+  await expect(app.cell('01-31')).toBeInViewport({ ratio: 0.99 });
 });

@@ -149,3 +149,14 @@ for (const viewport of [
     );
   });
 }
+
+test('a swipe past halfway turns the page, even when the finger drifts back', async ({ app }) => {
+  await app.open({ view: 'quarter' });
+  await app.finger.down({ x: 350, y: 400 });
+  await app.finger.moveTo({ x: 50, y: 400 });
+  await app.page.waitForTimeout(200);
+  await app.finger.moveTo({ x: 54, y: 400 }, 4);
+  await app.finger.up();
+  await expect(app.all('month-')).toHaveCount(3);
+  await expect(app.get('month-2027-06')).toBeInViewport({ ratio: 1 });
+});

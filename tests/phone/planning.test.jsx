@@ -55,6 +55,18 @@ test('every drag runs on JS, since a worklet that reached atoms or luxon would c
   expect(getByGestureTestId('create-drag').config.minDist).toBeGreaterThan(2000);
 });
 
+test("the swipe's worklet reaches no plain function but through scheduleOnRN", async () => {
+  await launch();
+  await press('view-quarter');
+  const { userDefinedConflictGestures } =
+    getByGestureTestId('rnrc-gesture-handler').handlers.onEnd.__closure;
+  const captured = Object.entries(userDefinedConflictGestures.onEnd.__closure);
+  const plain = captured.filter(([, value]) => typeof value === 'function' && !value.__workletHash);
+  expect(plain.map(([name]) => name).filter((name) => name !== 'scheduleOnRN')).toEqual([
+    'onSettled'
+  ]);
+});
+
 test('Quarter, Year and the free days draw the family year', async () => {
   await launch(FAMILY);
   await press('view-quarter');

@@ -26,7 +26,6 @@ import ListMonth from './ListMonth';
 const MARGIN = 16;
 const WIDEST = 720;
 const HEADING_HEIGHT = 40;
-
 const EDGE_ZONE = 64;
 const TOP_POINTS_PER_MS = 1;
 

@@ -1,12 +1,12 @@
 import { useAtom, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { goToTodayAtom, viewAtom } from '@/atoms/position';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useRoutes } from '@/hooks/useRoutes';
 import { VIEWS } from '@/lib/constants';
+import { useScreenSize } from '@/platform/screenSize';
 
 import RoundButton from '../buttons/RoundButton';
 import Segments from '../buttons/Segments';
@@ -20,7 +20,7 @@ const FULL_WIDTH = 356;
 
 export default function HomeHeader(): ReactElement {
   const routes = useRoutes();
-  const { width } = useSafeAreaFrame();
+  const { width } = useScreenSize();
   const { palette, t } = useDisplay();
 
   const [view, setView] = useAtom(viewAtom);

@@ -1,12 +1,13 @@
 import { useSetAtom } from 'jotai';
 import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
-import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
+import { Carousel } from 'react-native-reanimated-carousel';
 
 import { stepQuarterAtom } from '@/atoms/position';
 import { useColumnLayout } from '@/hooks/useColumnLayout';
 import { useDragToCreate } from '@/hooks/useDragToCreate';
 import { useQuarterPages } from '@/hooks/useQuarterPages';
+import { useSwipeFeel } from '@/hooks/useSwipeFeel';
 import type { Point, Size } from '@/lib/types';
 import { edgePush } from '@/utils/edgeScroll';
 
@@ -15,15 +16,10 @@ import MonthColumns from './MonthColumns';
 
 const EDGE_ZONE = 24;
 const EDGE_WAIT_MS = 600;
-const SLIDE = { type: 'timing', duration: 240 } as const;
-
-// A finger that trembles while it holds must not start a swipe.
-function configureSwipe(pan: CarouselPanGesture): void {
-  pan.activeOffsetX([-12, 12]);
-}
 
 export default function QuarterView(size: Size): ReactElement {
   const { quarter, quarterIn, carouselProps } = useQuarterPages();
+  const swipeFeel = useSwipeFeel(size.width, carouselProps.onSnapToItem);
   const layout = useColumnLayout(3, size);
   const drag = useDragToCreate({
     dayAt: (point) => layout.dayAt(quarter * 3, point),
@@ -56,9 +52,9 @@ export default function QuarterView(size: Size): ReactElement {
       <Carousel
         style={size}
         itemSize={size.width}
-        animation={SLIDE}
+
         renderItem={renderSlot}
-        onConfigurePanGesture={configureSwipe}
+        {...swipeFeel}
         {...carouselProps}
       />
     </HoldArea>

@@ -33,7 +33,7 @@ export default function SummaryDates({
 
   const isOneDay = range.start === range.end;
   const ends = dates.ends(range, { weekdays: true, impliedYear: yearOf(today) });
-  const texts = isOneDay ? { start: ends.end, end: t('picker.end') } : ends;
+  const texts = isOneDay ? { start: ends.end, end: t('picker.addEnd') } : ends;
   const length = t('days', { count: dayCount(range) });
   const maxScale = (width - SPACING) / textWidth(`${texts.start}–${texts.end}${length}`, TYPE_SIZE);
 
@@ -46,7 +46,7 @@ export default function SummaryDates({
         onPress={() => onOpenEnd(end)}
       >
         <Typography
-          variant="heading"
+          variant={isOneDay && end === 'end' ? 'control' : 'heading'}
           color={isOneDay && end === 'end' ? 'past' : 'accent'}
           maxScale={maxScale}
           className="mx-1 border-b-2 text-center"
@@ -62,7 +62,7 @@ export default function SummaryDates({
     <View className="-ml-1 flex-1 flex-row items-center">
       {dateButton('start')}
       <Typography aria-hidden variant="heading" color="accent" maxScale={maxScale}>
-        –
+        {isOneDay ? ' ' : '–'}
       </Typography>
       {dateButton('end')}
       <Typography variant="strong" maxScale={maxScale} className="ml-auto">

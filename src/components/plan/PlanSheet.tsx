@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mayAddPlanAtom } from '@/atoms/entitlement';
 import type { Question } from '@/atoms/messages';
@@ -8,6 +8,7 @@ import { useDisplay } from '@/hooks/useDisplay';
 import { usePlanForm } from '@/hooks/usePlanForm';
 import { COLUMN_WIDTH } from '@/lib/constants';
 import type { Routes } from '@/lib/routes';
+import { useScreenSize } from '@/platform/screenSize';
 
 import RoundButton from '../buttons/RoundButton';
 import RangePicker from '../picker/RangePicker';
@@ -24,7 +25,7 @@ const SHORT_SCREEN = 740;
 
 export default function PlanSheet(params: Routes['PlanEditor']): ReactElement {
   const { plan, range } = params;
-  const frame = useSafeAreaFrame();
+  const screen = useScreenSize();
   const insets = useSafeAreaInsets();
   const { textScale, t } = useDisplay();
   const form = usePlanForm(params);
@@ -34,8 +35,8 @@ export default function PlanSheet(params: Routes['PlanEditor']): ReactElement {
   // Saving the fifth plan must not flash the notice as the sheet slides away.
   const [openedLocked] = useState(!plan && !mayAddPlan);
 
-  const width = Math.min(frame.width, COLUMN_WIDTH) - 32;
-  const height = frame.height - insets.top - insets.bottom;
+  const width = Math.min(screen.width, COLUMN_WIDTH) - 32;
+  const height = screen.height - insets.top - insets.bottom;
   const isShort = height < SHORT_SCREEN;
   const isOneRow = isShort || textScale > 1.15;
   const startsWithTitle = range !== undefined;

@@ -1,11 +1,12 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Question } from '@/atoms/messages';
 import { useDisplay } from '@/hooks/useDisplay';
 import { SHEET_SLIDE_MS, useSheetDismissal } from '@/hooks/useSheetDismissal';
-import { focusByTestId } from '@/platform/focus';
+import { focusByTestId, keepTabWithin } from '@/platform/focus';
+import { useScreenSize } from '@/platform/screenSize';
 import { clamp } from '@/utils/numbers';
 
 import SheetHeader, {
@@ -38,23 +39,41 @@ export default function Sheet(props: SheetProps): ReactElement {
     children,
     ...heading
   } = props;
-  const frame = useSafeAreaFrame();
+  const screen = useScreenSize();
   const insets = useSafeAreaInsets();
   const { palette, textScale, reducesMotion } = useDisplay();
   const { sheetRef, dismiss } = useSheetDismissal(questionBeforeLeaving);
 
-  const topGap = insets.top + clamp((frame.height - 640) / 8, 6, 24);
+  const areaRef = useRef<View>(null);
+
+  // Until it has risen, a tap outside is the second half of the double tap that opened it.
+  const [openedAt] = useState(() => performance.now());
+
+  const topGap = insets.top + clamp((screen.height - 640) / 8, 6, 24);
   const wanted = SHEET_HEADER_HEIGHT + contentHeight * textScale + insets.bottom;
-  const height = Math.min(wanted, frame.height - topGap);
+  const height = Math.min(wanted, screen.height - topGap);
   const snapPoints = useMemo(() => [height], [height]);
 
   useEffect(() => {
     if (takesFocus) focusByTestId(heading.closeTestID);
   }, [takesFocus, heading.closeTestID]);
 
+  useEffect(() => (areaRef.current ? keepTabWithin(areaRef.current) : undefined), []);
+
+  function handleTapOutside(): void {
+    if (performance.now() - openedAt > SHEET_SLIDE_MS) dismiss();
+  }
+
   return (
-    <View testID={testID} role="dialog" aria-modal aria-label={heading.title} className="flex-1">
-      <Pressable accessible={false} tabIndex={-1} className="flex-1" onPress={dismiss} />
+    <View
+      ref={areaRef}
+      testID={testID}
+      role="dialog"
+      aria-modal
+      aria-label={heading.title}
+      className="flex-1"
+    >
+      <Pressable accessible={false} tabIndex={-1} className="flex-1" onPress={handleTapOutside} />
       <SheetHeadingContext value={{ ...heading, onClose: dismiss }}>
         <SlidingPanel
           ref={sheetRef}

@@ -1,9 +1,9 @@
 import BottomSheet, { type BottomSheetProps } from '@gorhom/bottom-sheet';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH } from '@/lib/constants';
+import { useScreenSize } from '@/platform/screenSize';
 
 import SheetBackground from './SheetBackground';
 
@@ -13,7 +13,7 @@ const styles = StyleSheet.create({ host: { pointerEvents: 'box-none' } });
 
 /** Bottom-sheet as every sheet here uses it: moved by its handle alone, and narrow on a tablet. */
 export default function SlidingPanel({ color, ...rest }: SlidingPanelProps): ReactElement {
-  const { width } = useSafeAreaFrame();
+  const { width } = useScreenSize();
 
   return (
     // A browser scrolls hidden overflow to reach a focused button, which would shift the sheet.

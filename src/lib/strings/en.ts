@@ -63,6 +63,7 @@ const messages = {
 
   'picker.start': 'Start',
   'picker.end': 'End',
+  'picker.addEnd': '+ end date',
   'picker.only': 'Start and end',
   'picker.inRange': 'In the range',
   'picker.chooseDates': 'Choose the dates',

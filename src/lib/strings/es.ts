@@ -34,7 +34,7 @@ const messages: Strings['messages'] = {
   'home.nextYear': 'Año siguiente',
   'home.menu': 'Menú',
   'home.addPlan': 'Añadir un plan',
-  'home.emptyHint': 'Mantén pulsado un día y arrastra para añadir tu primer plan.',
+  'home.emptyHint': 'Mantén presionado un día y arrastra para añadir tu primer plan.',
   'home.openMonth': 'Ver los días de %{month}',
   'home.morePlans': { one: '1 plan más el %{date}', other: '%{count} planes más el %{date}' },
   'home.crowded': 'Más planes: %{dates}',
@@ -43,7 +43,7 @@ const messages: Strings['messages'] = {
   'view.year': 'Año',
 
   'free.days': { one: '1 día libre', other: '%{count} días libres' },
-  'free.daysLeft': { one: 'Queda 1 libre', other: 'Quedan %{count} libres' },
+  'free.daysLeft': { one: '1 día libre', other: '%{count} días libres' },
   'free.inMonth': { one: '1 libre', other: '%{count} libres' },
   'free.stretches': { one: '1 hueco', other: '%{count} huecos' },
   'free.weekendCount': { one: '1 finde libre', other: '%{count} findes libres' },
@@ -64,6 +64,7 @@ const messages: Strings['messages'] = {
 
   'picker.start': 'Inicio',
   'picker.end': 'Fin',
+  'picker.addEnd': '+ fecha final',
   'picker.only': 'Inicio y fin',
   'picker.inRange': 'Dentro del periodo',
   'picker.chooseDates': 'Elige las fechas',
@@ -74,7 +75,7 @@ const messages: Strings['messages'] = {
   'picker.tapEnd': 'Toca el último día',
   'picker.clear': 'Borrar',
   'picker.clearDates': 'Borrar las fechas',
-  'picker.tooLong': 'Un plan dura 366 días como máximo, así que empieza otro periodo.',
+  'picker.tooLong': 'Un plan dura 366 días como máximo. Se inició otra selección.',
   'picker.nextWeekend': 'Próximo finde libre',
   'picker.nextWeek': 'Próxima semana libre',
   'picker.noWeekend': 'No hay ningún finde libre en los próximos dos años.',
@@ -95,7 +96,7 @@ const messages: Strings['messages'] = {
   'plan.repeats': 'Se repite cada año',
   'plan.since': 'Cada año desde %{year}',
   'plan.once': 'No se repite',
-  'plan.limitAhead': 'Ya usaste tus 5 planes gratis',
+  'plan.limitAhead': '5 gratis usados: falta desbloquear',
   'plan.discardTitle': '¿Descartar los cambios?',
   'plan.discardBody': 'Todavía no se han guardado.',
   'plan.discard': 'Descartar',
@@ -115,8 +116,7 @@ const messages: Strings['messages'] = {
   'storage.readFailed': 'No se pudieron leer tus planes.',
   'storage.readFailedDetail': 'Los datos se conservan. Puedes importar una copia desde el menú.',
   'storage.writeFailed': 'No se pudo guardar. No ha cambiado nada.',
-  'storage.writeFailedDetail':
-    'Puede que el almacenamiento esté lleno o no alcance. Libera espacio y vuelve a intentarlo.',
+  'storage.writeFailedDetail': 'Puede que no quede espacio. Libera un poco y vuelve a intentarlo.',
   'storage.overLimit': 'La app admite hasta 20 000 planes y 10 MB.',
   'storage.copyFailed': 'Se guardó, pero falló la copia interna. Exporta una copia de seguridad.',
 
@@ -143,7 +143,7 @@ const messages: Strings['messages'] = {
   'status.free': 'Gratis',
   'status.lifetime': 'De por vida',
   'status.subscribed': 'Semanal hasta el %{date}',
-  'status.expired': 'Caducada',
+  'status.expired': 'Vencida',
   'rating.failed': 'No se puede valorar ahora, inténtalo más tarde',
 
   'backup.exportFailed': 'No se pudo exportar la copia.',
@@ -158,8 +158,8 @@ const messages: Strings['messages'] = {
   'import.replace': 'Reemplazar todo',
   'import.replaceHint': 'Quita tus planes y deja solo los del archivo.',
   'import.replaceTitle': {
-    one: '¿Reemplazar tu único plan por %{incoming}?',
-    other: '¿Reemplazar tus %{count} planes por %{incoming}?'
+    one: '¿Reemplazar tu único plan por %{incoming} del archivo?',
+    other: '¿Reemplazar tus %{count} planes por %{incoming} del archivo?'
   },
   'import.replaced': { one: 'Se importó 1 plan.', other: 'Se importaron %{count} planes.' },
   'import.merged': 'Añadidos: %{added}. Omitidos: %{skipped}.',
@@ -204,7 +204,7 @@ const messages: Strings['messages'] = {
   'choice.a4': 'PDF A4',
   'choice.letter': 'PDF Carta',
 
-  'crash.title': 'Algo ha fallado',
+  'crash.title': 'Algo salió mal',
   'crash.body':
     'Tus planes siguen guardados. Exporta una copia por si acaso y vuelve a intentarlo.',
   'crash.retry': 'Reintentar'

@@ -1,0 +1,1 @@
+export { useSafeAreaFrame as useScreenSize } from 'react-native-safe-area-context';
