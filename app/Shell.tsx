@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Confirmation from '@/components/messages/Confirmation';
 import Toast from '@/components/messages/Toast';
 import CrashBoundary from '@/components/pages/CrashBoundary';
+import TapShield from '@/components/views/TapShield';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useDisplay } from '@/hooks/useDisplay';
 
@@ -23,6 +24,7 @@ export default function Shell(): ReactElement {
       </CrashBoundary>
       <Confirmation />
       <Toast />
+      <TapShield />
     </GestureHandlerRootView>
   );
 }

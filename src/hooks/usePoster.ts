@@ -55,16 +55,14 @@ export function usePoster(year: number): PosterActions {
     return posterOutput.print(draw(paper));
   }
 
-  function attempt(task: () => Promise<void>, action: string): void {
-    runOnce(task, `${action} ${year} ${exportFormat} ${exportTheme}`).catch(() =>
-      store.set(toastAtom, { key: 'share.failed' })
-    );
+  function attempt(task: () => Promise<void>): void {
+    runOnce(task).catch(() => store.set(toastAtom, { key: 'share.failed' }));
   }
 
   return {
     poster,
     previewRef,
-    handleShare: () => attempt(share, 'share'),
-    handlePrint: () => attempt(print, 'print')
+    handleShare: () => attempt(share),
+    handlePrint: () => attempt(print)
   };
 }

@@ -28,5 +28,8 @@ export const DAY_MS = 86_400_000;
 export const TOUCH_SIZE = 44;
 export const HOLD_MS = 300;
 
+/** A finger that travels further than this has swiped, not tapped. */
+export const TAP_SLOP = 12;
+
 /** Sheets and pages stay this narrow on a tablet. */
 export const COLUMN_WIDTH = 560;

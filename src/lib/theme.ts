@@ -14,6 +14,11 @@ export const FONTS = {
 /** Nunito's own. With less, iOS stops centring the text and shaves its accents. */
 export const LINE_HEIGHT_EMS = 1.365;
 
+export const PRESSED = { opacity: 0.6 };
+
+/** On Android, gesture-handler looks through a view that has no background, however faint. */
+export const STOPS_TOUCHES = { backgroundColor: '#00000001' };
+
 export const KIND_ICONS: Record<Kind, IconName> = {
   trip: 'airplane',
   getaway: 'beach',

@@ -1,6 +1,8 @@
+import { TAP_SLOP } from '@/lib/constants';
+
 import type { TouchGuard } from './touchGuard';
 
-const TAP_SLOP = 12;
+export const BLOCKS_SCROLL = { touchAction: 'none' };
 
 // Chromium takes a quick swipe for a fling even where nothing may scroll, and drops the next tap.
 document.addEventListener(

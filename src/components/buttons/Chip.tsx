@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { type PressableProps, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { IconName } from '@/lib/theme';
 
 import Glyph from '../text/Glyph';
 import Typography from '../text/Typography';
-import Touchable from './Touchable';
+import Touchable, { type TouchableProps } from './Touchable';
 
-type ChipProps = Omit<PressableProps, 'children'> & {
+type ChipProps = Omit<TouchableProps, 'children'> & {
   text: string;
   icon?: IconName;
   colors: { fill: string; ink: string; border?: string; icon?: string };

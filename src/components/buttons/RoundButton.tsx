@@ -4,15 +4,13 @@ import { useDisplay } from '@/hooks/useDisplay';
 import type { IconName } from '@/lib/theme';
 
 import Glyph from '../text/Glyph';
-import Touchable from './Touchable';
+import Touchable, { type TouchableProps } from './Touchable';
 
-type RoundButtonProps = {
+type RoundButtonProps = Pick<TouchableProps, 'ref' | 'disabled' | 'repeats' | 'onPress'> & {
   icon: IconName;
   label: string;
   testID: string;
-  look?: 'raised' | 'primary' | 'bare';
-  disabled?: boolean;
-  onPress: () => void;
+  look?: 'raised' | 'primary' | 'bare' | 'danger';
 };
 
 export default function RoundButton(props: RoundButtonProps): ReactElement {
@@ -22,6 +20,7 @@ export default function RoundButton(props: RoundButtonProps): ReactElement {
   const [backgroundColor, color] = {
     raised: [palette.group, palette.text],
     primary: [palette.accent, palette.onAccent],
+    danger: [palette.group, palette.danger],
     bare: ['transparent', props.disabled ? palette.hairline : palette.second]
   }[look];
 

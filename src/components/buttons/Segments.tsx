@@ -32,6 +32,7 @@ export default function Segments<Value extends string>(props: SegmentsProps<Valu
           <Touchable
             key={value}
             testID={`${name}-${value}`}
+            repeats
             role="radio"
             aria-checked={isChosen}
             className="min-w-11 grow py-1.5"

@@ -26,6 +26,7 @@ export default function SwitchRow({ text, testID, isOn, onChange }: SwitchRowPro
   return (
     <Touchable
       testID={testID}
+      repeats
       role="switch"
       aria-checked={isOn}
       disabled={!onChange}

@@ -28,6 +28,7 @@ export default function YearStepper({
         testID={`${name}-prev`}
         icon="chevron-left"
         look="bare"
+        repeats
         label={t('home.previousYear')}
         disabled={year <= FIRST_YEAR}
         onPress={() => onStep(-1)}
@@ -37,6 +38,7 @@ export default function YearStepper({
         testID={`${name}-next`}
         icon="chevron-right"
         look="bare"
+        repeats
         label={t('home.nextYear')}
         disabled={year >= LAST_YEAR}
         onPress={() => onStep(1)}

@@ -22,6 +22,7 @@ export default function FreeFilters(): ReactElement {
         <Chip
           key={filter}
           testID={`free-filter-${filter}`}
+          repeats
           role="radio"
           aria-checked={filter === chosen}
           text={t(`free.filter.${filter}`)}

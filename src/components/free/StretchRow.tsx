@@ -4,10 +4,13 @@ import { useDisplay } from '@/hooks/useDisplay';
 import { TOUCH_SIZE } from '@/lib/constants';
 import { FONTS } from '@/lib/theme';
 import type { DayRange } from '@/lib/types';
-import { Tile, TileText } from '@/platform/tiles';
 import { toIso, yearOf } from '@/utils/days';
 import { iconLetter } from '@/utils/icons';
 import { dayCount } from '@/utils/ranges';
+
+import Tile from '../tiles/Tile';
+import TileButton from '../tiles/TileButton';
+import TileText from '../tiles/TileText';
 
 type StretchRowProps = {
   stretch: DayRange;
@@ -41,7 +44,7 @@ function StretchRow({ stretch, top, width, onReveal, onAdd }: StretchRowProps): 
         borderColor: palette.hairline
       }}
     >
-      <Tile
+      <TileButton
         testID={`stretch-${firstDay}`}
         label={`${text}, ${length}`}
         style={{ left: 0, top: 0, width: textWidth, height: TOUCH_SIZE }}
@@ -61,8 +64,8 @@ function StretchRow({ stretch, top, width, onReveal, onAdd }: StretchRowProps): 
         >
           {length}
         </TileText>
-      </Tile>
-      <Tile
+      </TileButton>
+      <TileButton
         testID={`add-stretch-${firstDay}`}
         label={t('free.addPlan', { dates: text })}
         style={{ left: textWidth, top: 0, width: TOUCH_SIZE, height: TOUCH_SIZE }}
@@ -82,7 +85,7 @@ function StretchRow({ stretch, top, width, onReveal, onAdd }: StretchRowProps): 
         >
           {iconLetter('plus-circle')}
         </TileText>
-      </Tile>
+      </TileButton>
     </Tile>
   );
 }

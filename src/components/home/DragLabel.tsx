@@ -6,11 +6,13 @@ import { lookupAtom } from '@/atoms/plans';
 import { useDisplay } from '@/hooks/useDisplay';
 import { FONTS } from '@/lib/theme';
 import type { Size } from '@/lib/types';
-import { Tile, TileText } from '@/platform/tiles';
 import { yearOf } from '@/utils/days';
 import { clamp } from '@/utils/numbers';
 import { dragNote } from '@/utils/phrases';
 import { textWidth } from '@/utils/textFit';
+
+import Tile from '../tiles/Tile';
+import TileText from '../tiles/TileText';
 
 const MARGIN = 16;
 const PADDING = 8;
@@ -68,7 +70,7 @@ export default function DragLabel(area: Size): ReactElement | null {
         {text}
       </TileText>
       <TileText
-        lines={noteLines}
+        numberOfLines={noteLines}
         style={{ ...line, top: PADDING + lineHeight, fontFamily: FONTS.bold, fontSize: noteFont }}
       >
         {note}

@@ -4,10 +4,11 @@ import type { ReactNode } from 'react';
 import { draggedDaysAtom } from '@/atoms/drag';
 import { useDisplay } from '@/hooks/useDisplay';
 import type { Month, Point } from '@/lib/types';
-import { Tile } from '@/platform/tiles';
 import { monthRange } from '@/utils/days';
 import { type MonthScale, rowsRect } from '@/utils/monthGeometry';
 import { intersection } from '@/utils/ranges';
+
+import Tile from '../tiles/Tile';
 
 type DragSelectionProps = { months: Month[]; scale: MonthScale; cornerOf: (month: Month) => Point };
 

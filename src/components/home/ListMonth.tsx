@@ -2,13 +2,13 @@ import { memo, type ReactElement } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
 import { Sticky } from '@/platform/sticky';
-import { Tile } from '@/platform/tiles';
 import { monthRange } from '@/utils/days';
 import { dayCount } from '@/utils/ranges';
 
 import type { ListPlace } from '../month/InSight';
 import MonthBox from '../month/MonthBox';
 import type { MonthGridProps } from '../month/MonthGrid';
+import Tile from '../tiles/Tile';
 import MonthHeading from './MonthHeading';
 
 type ListMonthProps = MonthGridProps & {

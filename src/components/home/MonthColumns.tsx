@@ -8,7 +8,6 @@ import { useCalendarActions } from '@/hooks/useCalendarActions';
 import { useDisplay } from '@/hooks/useDisplay';
 import { FONTS } from '@/lib/theme';
 import type { Month, Point } from '@/lib/types';
-import { TileText } from '@/platform/tiles';
 import type { ColumnLayout } from '@/utils/columnLayout';
 import { firstDayOf, monthOf, monthToIso } from '@/utils/days';
 import { partsByMonth } from '@/utils/freeDays';
@@ -16,6 +15,7 @@ import { barNear, monthGeometry } from '@/utils/monthGeometry';
 import { clamp, sequence } from '@/utils/numbers';
 
 import MonthBox from '../month/MonthBox';
+import TileTextButton from '../tiles/TileTextButton';
 import DragSelection from './DragSelection';
 
 type MonthColumnsProps = { firstMonth: Month; layout: ColumnLayout };
@@ -64,7 +64,7 @@ function MonthColumns({ firstMonth, layout }: MonthColumnsProps): ReactElement {
         const left = layout.cornerOf(column).x;
         return (
           <Fragment key={column}>
-            <TileText
+            <TileTextButton
               testID={`name-${monthToIso(month)}`}
               label={t('home.openMonth', { month: dates.month(month) })}
               style={{
@@ -81,7 +81,7 @@ function MonthColumns({ firstMonth, layout }: MonthColumnsProps): ReactElement {
               onPress={() => actions.openDayList(firstDayOf(month))}
             >
               {isYear ? dates.shortMonth(month) : dates.month(month)}
-            </TileText>
+            </TileTextButton>
             <MonthBox
               isDrawn
               left={left}

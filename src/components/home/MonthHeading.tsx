@@ -2,7 +2,9 @@ import { memo, type ReactElement } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
 import { FONTS } from '@/lib/theme';
-import { Tile, TileText } from '@/platform/tiles';
+
+import Tile from '../tiles/Tile';
+import TileText from '../tiles/TileText';
 
 type MonthHeadingProps = { name: string; freeDays: number | null; width: number; height: number };
 

@@ -8,6 +8,7 @@ import { useDisplay } from '@/hooks/useDisplay';
 
 import WideButton from '../buttons/WideButton';
 import Typography from '../text/Typography';
+import TapShield from '../views/TapShield';
 
 /** Drawn by the app, as `Alert` does nothing in a browser. */
 export default function Confirmation(): ReactElement | null {
@@ -51,6 +52,8 @@ export default function Confirmation(): ReactElement | null {
           </View>
         </View>
       </View>
+      {/* A modal is a window of its own, above the app's shield. */}
+      <TapShield />
     </Modal>
   );
 }

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 
 import { FONTS, KIND_ICONS, LINE_HEIGHT_EMS } from '@/lib/theme';
 import type { Plan } from '@/lib/types';
-import { TileSpan, TileText } from '@/platform/tiles';
 import { type BarLabel, ICON_EMS } from '@/utils/barLabel';
 import { iconLetter } from '@/utils/icons';
 
+import TileSpan from '../tiles/TileSpan';
+import TileText from '../tiles/TileText';
 import TurnedText from './TurnedText';
 
 type BarTitleProps = { plan: Plan; label: BarLabel; width: number; color: string };
@@ -21,7 +22,10 @@ export default function BarTitle({ plan, label, width, color }: BarTitleProps): 
     const top = (height - lineHeight * lines) / 2;
     const font = { fontFamily: FONTS.bold, fontSize, lineHeight, color };
     return (
-      <TileText lines={lines} style={{ left: padding, top, width: width - padding * 2, ...font }}>
+      <TileText
+        numberOfLines={lines}
+        style={{ left: padding, top, width: width - padding * 2, ...font }}
+      >
         {hasIcon && <TileSpan style={ICON_FONT}>{icon}</TileSpan>}
         {hasIcon ? `\u00A0${plan.title}` : plan.title}
       </TileText>

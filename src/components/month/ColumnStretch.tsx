@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useDisplay } from '@/hooks/useDisplay';
 import { FONTS } from '@/lib/theme';
 import type { DayRange, Rect } from '@/lib/types';
-import { TileText } from '@/platform/tiles';
 import type { ScreenScale } from '@/utils/monthScales';
 import { dayCount } from '@/utils/ranges';
 import { textWidth } from '@/utils/textFit';
 
+import TileText from '../tiles/TileText';
 import TurnedText from './TurnedText';
 
 type ColumnStretchProps = { stretch: DayRange; rows: Rect; scale: ScreenScale };

@@ -1,11 +1,13 @@
 import { memo, type ReactElement } from 'react';
+import type { TextStyle } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
 import { FONTS } from '@/lib/theme';
-import type { TileStyle } from '@/platform/tileProps';
-import { TileSpan, TileText } from '@/platform/tiles';
 import type { ScreenScale } from '@/utils/monthScales';
 import { runsOf } from '@/utils/ranges';
+
+import TileSpan from '../tiles/TileSpan';
+import TileText from '../tiles/TileText';
 
 type DayColumnProps = {
   kind: 'numbers' | 'letters';
@@ -21,7 +23,7 @@ type DayColumnProps = {
 // Android rounds a line's height up to a pixel, so a rounding error must fall short of one.
 const HAIR = 0.001;
 
-function placeOf(kind: DayColumnProps['kind'], scale: ScreenScale): TileStyle {
+function placeOf(kind: DayColumnProps['kind'], scale: ScreenScale): TextStyle {
   const { gutter, letters, numberFont, letterFont } = scale;
   if (letters === 'under') {
     const top = kind === 'numbers' ? -letterFont * 0.6 : numberFont * 0.62;

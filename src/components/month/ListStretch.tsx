@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useDisplay } from '@/hooks/useDisplay';
 import { FONTS } from '@/lib/theme';
 import type { DayRange, Rect } from '@/lib/types';
-import { Tile, TileText } from '@/platform/tiles';
 import type { ScreenScale } from '@/utils/monthScales';
 import { dayCount } from '@/utils/ranges';
 
+import Tile from '../tiles/Tile';
+import TileText from '../tiles/TileText';
 import InSight, { type ListPlace } from './InSight';
 
 type ListStretchProps = { stretch: DayRange; rows: Rect; scale: ScreenScale; place: ListPlace };

@@ -1,11 +1,10 @@
 import { memo, type ReactElement } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
-import { PAINTED_APART } from '@/platform/tileProps';
-import { Tile } from '@/platform/tiles';
 import { monthRange, monthToIso } from '@/utils/days';
 import { dayCount } from '@/utils/ranges';
 
+import Tile from '../tiles/Tile';
 import MonthGrid, { type MonthGridProps } from './MonthGrid';
 
 type MonthBoxProps = MonthGridProps & { left: number; top: number; isDrawn: boolean };
@@ -29,7 +28,6 @@ function MonthBox({ left, top, isDrawn, ...grid }: MonthBoxProps): ReactElement 
         width: scale.width,
         height,
         backgroundColor: palette.group,
-        ...PAINTED_APART,
         ...corners
       }}
     >

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
 import type { DayRange, Month } from '@/lib/types';
-import { Tile } from '@/platform/tiles';
 import { monthRange, weekdayOf, weekendsWithin } from '@/utils/days';
 import { rowsRect } from '@/utils/monthGeometry';
 import type { ScreenScale } from '@/utils/monthScales';
 import { clamp, sequence } from '@/utils/numbers';
 import { covers, dayCount, gapsBetween } from '@/utils/ranges';
 
+import Tile from '../tiles/Tile';
 import DayColumn from './DayColumn';
 import RowLines from './RowLines';
 

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { useDisplay } from '@/hooks/useDisplay';
 import { FONTS } from '@/lib/theme';
 import type { DayRange, Rect } from '@/lib/types';
-import { Tile, TileText } from '@/platform/tiles';
 import { toIso } from '@/utils/days';
 import type { ScreenScale } from '@/utils/monthScales';
+
+import TileButton from '../tiles/TileButton';
+import TileTextButton from '../tiles/TileTextButton';
 
 type MoreMarkProps = {
   days: DayRange;
@@ -32,13 +34,13 @@ export default function MoreMark({
   if (!scale.countsMore) {
     const label = t('home.crowded', { dates: dates.range(days) });
     const style = { ...box, borderRadius: width / 2, backgroundColor: palette.text };
-    return <Tile testID={testID} label={label} style={style} onPress={onPress} />;
+    return <TileButton testID={testID} label={label} style={style} onPress={onPress} />;
   }
 
   const text = `+${count}`;
   const fontSize = Math.min(scale.barFont, (width * 1.55) / text.length);
   return (
-    <TileText
+    <TileTextButton
       testID={testID}
       label={t('home.morePlans', { count, date: dates.full(days.start) })}
       style={{
@@ -52,6 +54,6 @@ export default function MoreMark({
       onPress={onPress}
     >
       {text}
-    </TileText>
+    </TileTextButton>
   );
 }

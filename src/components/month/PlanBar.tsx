@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
 import type { PlanOccurrence } from '@/lib/types';
-import { Tile } from '@/platform/tiles';
 import type { Bar } from '@/utils/monthGeometry';
 
+import TileButton from '../tiles/TileButton';
 import BarTitle from './BarTitle';
 import InSight, { type ListPlace } from './InSight';
 
@@ -30,7 +30,7 @@ export default function PlanBar({
   const { fill, ink } = palette.kinds[plan.kind];
 
   return (
-    <Tile
+    <TileButton
       testID={testID}
       label={`${plan.title}, ${t(`kind.${plan.kind}`)}, ${dates.range(occurrence)}`}
       style={{
@@ -56,6 +56,6 @@ export default function PlanBar({
           />
         </InSight>
       )}
-    </Tile>
+    </TileButton>
   );
 }

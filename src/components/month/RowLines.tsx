@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Tile } from '@/platform/tiles';
 import { sequence } from '@/utils/numbers';
+
+import Tile from '../tiles/Tile';
 
 type RowLinesProps = { rowCount: number; rowHeight: number; width: number; color: string };
 

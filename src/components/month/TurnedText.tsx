@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { FONTS } from '@/lib/theme';
 import type { Rect } from '@/lib/types';
-import { TileText } from '@/platform/tiles';
+
+import TileText from '../tiles/TileText';
 
 type TurnedTextProps = {
   box: Rect;
@@ -23,7 +24,7 @@ export default function TurnedText({
   const lineHeight = Math.max(box.width, fontSize * 1.4);
   return (
     <TileText
-      lines={1}
+      numberOfLines={1}
       style={{
         left: box.left + (box.width - box.height) / 2,
         top: box.top + (box.height - lineHeight) / 2,

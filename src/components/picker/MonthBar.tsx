@@ -41,6 +41,7 @@ function MonthBar({ month, isJumping, onToggleJump, onMonth }: MonthBarProps): R
             testID="picker-prev"
             icon="chevron-left"
             look="bare"
+            repeats
             label={t('picker.previousMonth')}
             onPress={() => onMonth(month - 1)}
           />
@@ -48,6 +49,7 @@ function MonthBar({ month, isJumping, onToggleJump, onMonth }: MonthBarProps): R
             testID="picker-next"
             icon="chevron-right"
             look="bare"
+            repeats
             label={t('picker.nextMonth')}
             onPress={() => onMonth(month + 1)}
           />

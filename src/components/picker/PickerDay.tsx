@@ -3,9 +3,11 @@ import { memo, type ReactElement } from 'react';
 import { useDisplay } from '@/hooks/useDisplay';
 import { type ColorName, FONTS } from '@/lib/theme';
 import type { Day } from '@/lib/types';
-import { TileText } from '@/platform/tiles';
+import { BLOCKS_SCROLL } from '@/platform/touchGuard';
 import { dayOfMonth, isWeekend, toIso } from '@/utils/days';
 import type { PickerMetrics } from '@/utils/pickerMetrics';
+
+import TileTextButton from '../tiles/TileTextButton';
 
 export type DayRole = 'start' | 'end' | 'only' | 'inRange';
 
@@ -41,13 +43,13 @@ function PickerDay(props: PickerDayProps): ReactElement {
   }
 
   return (
-    <TileText
+    <TileTextButton
       testID={`pick-${toIso(day)}`}
       label={label.filter(Boolean).join(', ')}
-      isSelected={role !== undefined}
-      skipsTab={!isTabStop}
-      blocksScroll={isHandle}
+      aria-selected={role !== undefined}
+      tabIndex={isTabStop ? 0 : -1}
       style={{
+        ...(isHandle && BLOCKS_SCROLL),
         left: column * cellWidth,
         top: 0,
         width: cellWidth,
@@ -62,7 +64,7 @@ function PickerDay(props: PickerDayProps): ReactElement {
       onPress={() => onTap(day)}
     >
       {dayOfMonth(day)}
-    </TileText>
+    </TileTextButton>
   );
 }
 

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useDisplay } from '@/hooks/useDisplay';
 import { FONTS } from '@/lib/theme';
 import type { Month } from '@/lib/types';
-import { TileText } from '@/platform/tiles';
 import { yearOf, yearOfMonth } from '@/utils/days';
 import type { PickerMetrics } from '@/utils/pickerMetrics';
 import { textWidth } from '@/utils/textFit';
+
+import TileText from '../tiles/TileText';
 
 type PickerMonthNameProps = { month: Month; blankCells: number; metrics: PickerMetrics };
 

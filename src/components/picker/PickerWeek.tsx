@@ -2,14 +2,13 @@ import { memo, type ReactElement, useMemo } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
 import type { Day, DayRange } from '@/lib/types';
-import { PAINTED_APART } from '@/platform/tileProps';
-import { Tile } from '@/platform/tiles';
 import { sequence } from '@/utils/numbers';
 import type { OccurrenceLookup } from '@/utils/occurrences';
 import type { PickerMetrics } from '@/utils/pickerMetrics';
 import { covers, overlaps } from '@/utils/ranges';
 import type { WeekGrid } from '@/utils/weekRows';
 
+import Tile from '../tiles/Tile';
 import PickerDay, { type DayRole } from './PickerDay';
 import PickerMonthName from './PickerMonthName';
 import PlanLines from './PlanLines';
@@ -51,7 +50,7 @@ function PickerWeek(props: PickerWeekProps): ReactElement {
   }
 
   return (
-    <Tile style={{ left: 0, top: row * rowHeight, width, height: rowHeight, ...PAINTED_APART }}>
+    <Tile style={{ left: 0, top: row * rowHeight, width, height: rowHeight }}>
       {namesMonth && !hidesName && (
         <PickerMonthName
           month={month}

@@ -2,9 +2,10 @@ import { memo, type ReactElement } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
 import type { Day, DayRange, PlanOccurrence } from '@/lib/types';
-import { Tile } from '@/platform/tiles';
 import { assignLanes } from '@/utils/lanes';
 import { type PickerMetrics, PLAN_LINES } from '@/utils/pickerMetrics';
+
+import Tile from '../tiles/Tile';
 
 type PlanLinesProps = {
   days: DayRange;

@@ -18,6 +18,7 @@ function QuickChoices({ width, onChoose }: QuickChoicesProps): ReactElement {
 
   const [weekend, week] = [t('picker.nextWeekend'), t('picker.nextWeek')];
   const look = {
+    repeats: true,
     colors: { fill: palette.freeTint, ink: palette.free },
     maxScale: (width - SPACING) / textWidth(weekend + week, TYPE_SIZE)
   };

@@ -4,9 +4,10 @@ import Animated, { type CSSStyle } from 'react-native-reanimated';
 
 import { useDisplay } from '@/hooks/useDisplay';
 import type { Day, DayRange } from '@/lib/types';
-import { Tile } from '@/platform/tiles';
 import type { PickerMetrics } from '@/utils/pickerMetrics';
 import { covers } from '@/utils/ranges';
+
+import Tile from '../tiles/Tile';
 
 type RangeBandProps = { range: DayRange; days: DayRange; weekStart: Day; metrics: PickerMetrics };
 

@@ -2,9 +2,10 @@ import { memo, type ReactElement } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
 import { FONTS } from '@/lib/theme';
-import { TileText } from '@/platform/tiles';
 import { SATURDAY } from '@/utils/days';
 import { sequence } from '@/utils/numbers';
+
+import TileText from '../tiles/TileText';
 
 export const WEEKDAYS_HEIGHT = 20;
 

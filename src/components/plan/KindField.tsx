@@ -44,6 +44,7 @@ export default function KindField({ control, width, isOneRow }: KindFieldProps):
       <Chip
         key={kind}
         testID={`kind-${kind}`}
+        repeats
         role="radio"
         aria-checked={isChosen}
         text={t(`kind.${kind}`)}

@@ -23,8 +23,6 @@ export default function ImportChoices({ plans }: { plans: Plan[] }): ReactElemen
   const incoming = plans.length;
 
   function handleMerge(): void {
-    // A second tap, as the screen leaves, would report every plan as skipped.
-    if (!routes.isFocused()) return;
     const isStored = changePlans(
       (stored) => mergePlans(stored, plans),
       (added) => ({ key: 'import.merged', values: { added, skipped: incoming - added } })
@@ -33,7 +31,6 @@ export default function ImportChoices({ plans }: { plans: Plan[] }): ReactElemen
   }
 
   async function handleReplace(): Promise<void> {
-    if (!routes.isFocused()) return;
     const question = {
       title: t('import.replaceTitle', { count, incoming }),
       body: t('plan.deleteOnce'),

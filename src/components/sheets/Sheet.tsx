@@ -1,10 +1,12 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Question } from '@/atoms/messages';
 import { useDisplay } from '@/hooks/useDisplay';
+import { useGuardedPress } from '@/hooks/useGuardedPress';
 import { SHEET_SLIDE_MS, useSheetDismissal } from '@/hooks/useSheetDismissal';
+import { STOPS_TOUCHES } from '@/lib/theme';
 import { focusByTestId, keepTabWithin } from '@/platform/focus';
 import { useScreenSize } from '@/platform/screenSize';
 import { clamp } from '@/utils/numbers';
@@ -44,10 +46,9 @@ export default function Sheet(props: SheetProps): ReactElement {
   const { palette, textScale, reducesMotion } = useDisplay();
   const { sheetRef, dismiss } = useSheetDismissal(questionBeforeLeaving);
 
-  const areaRef = useRef<View>(null);
+  const handleTapOutside = useGuardedPress(dismiss);
 
-  // Until it has risen, a tap outside is the second half of the double tap that opened it.
-  const [openedAt] = useState(() => performance.now());
+  const areaRef = useRef<View>(null);
 
   const topGap = insets.top + clamp((screen.height - 640) / 8, 6, 24);
   const wanted = SHEET_HEADER_HEIGHT + contentHeight * textScale + insets.bottom;
@@ -60,10 +61,6 @@ export default function Sheet(props: SheetProps): ReactElement {
 
   useEffect(() => (areaRef.current ? keepTabWithin(areaRef.current) : undefined), []);
 
-  function handleTapOutside(): void {
-    if (performance.now() - openedAt > SHEET_SLIDE_MS) dismiss();
-  }
-
   return (
     <View
       ref={areaRef}
@@ -73,7 +70,13 @@ export default function Sheet(props: SheetProps): ReactElement {
       aria-label={heading.title}
       className="flex-1"
     >
-      <Pressable accessible={false} tabIndex={-1} className="flex-1" onPress={handleTapOutside} />
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        className="flex-1"
+        style={STOPS_TOUCHES}
+        onPress={handleTapOutside}
+      />
       <SheetHeadingContext value={{ ...heading, onClose: dismiss }}>
         <SlidingPanel
           ref={sheetRef}
