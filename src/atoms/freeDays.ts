@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
 
-import { busyOnly, countedDays, findFree, type FreeFilter } from '@/utils/freeDays';
+import { busyOnly, countedDays, findFree, type FreeFilter, freeRule } from '@/utils/freeDays';
 
 import { todayAtom } from './device';
 import { lookupAtom } from './plans';
@@ -10,7 +10,9 @@ import { yearlyLeaveDayFreeAtom } from './settings';
 export const showsFreeDaysAtom = atom(false);
 export const freeFilterAtom = atom<FreeFilter>('any');
 
-const busyLookupAtom = atom((get) => busyOnly(get(lookupAtom), get(yearlyLeaveDayFreeAtom)));
+export const freeRuleAtom = atom((get) => freeRule(get(yearlyLeaveDayFreeAtom)));
+
+const busyLookupAtom = atom((get) => busyOnly(get(lookupAtom), get(freeRuleAtom)));
 
 const countedDaysAtom = atom((get) => countedDays(get(yearAtom), get(todayAtom)));
 

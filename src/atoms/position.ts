@@ -2,7 +2,7 @@ import { atom } from 'jotai';
 import { atomWithLazy } from 'jotai/utils';
 
 import { FIRST_YEAR, LAST_YEAR } from '@/lib/constants';
-import type { CalendarView, Day, DayRange } from '@/lib/types';
+import type { CalendarView, Day, DayRange, Month } from '@/lib/types';
 import { readDevice } from '@/platform/device';
 import { loadSettings } from '@/storage/settingsStore';
 import {
@@ -32,6 +32,13 @@ export const yearAtom = atom((get) => yearOf(get(dayInSightAtom)));
 
 /** Counted like months: `year * 4` plus 0 to 3. */
 export const quarterAtom = atom((get) => Math.floor(monthOf(get(dayInSightAtom)) / 3));
+
+/** Where the picker and the list of free days open. Year has all twelve months in view. */
+export const monthInViewAtom = atom((get): Month => {
+  if (get(viewAtom) !== 'year') return monthOf(get(dayInSightAtom));
+  const today = get(todayAtom);
+  return get(yearAtom) === yearOf(today) ? monthOf(today) : get(yearAtom) * 12;
+});
 
 /** The latest days that the Day list was asked to scroll to. */
 export const revealedAtom = atom<DayRange | null>(null);

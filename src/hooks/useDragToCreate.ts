@@ -2,39 +2,28 @@ import { useStore } from 'jotai';
 import { useRef } from 'react';
 
 import { draggedDaysAtom } from '@/atoms/drag';
-import type { Day, Point } from '@/lib/types';
-import { rangeBetween } from '@/utils/ranges';
+import type { Point } from '@/lib/types';
+import { type ChoiceAction, nextChoice, type RangeChoice } from '@/utils/picker/rangeChoice';
 
-import { type RangeDrag, type RangeDragHandlers, useRangeDrag } from './useRangeDrag';
+import { type DragArea, type RangeDrag, useRangeDrag } from './useRangeDrag';
 import { useRoutes } from './useRoutes';
 
+const NO_CHOICE: RangeChoice = { range: null };
+
 /** Hold and drag in a view of the year: it shows the selection, then opens the plan sheet. */
-export function useDragToCreate(view: Pick<RangeDragHandlers, 'dayAt' | 'onFrame'>): RangeDrag {
+export function useDragToCreate(area: DragArea): RangeDrag {
   const routes = useRoutes();
   const store = useStore();
-  const anchor = useRef<Day>(0);
+  const choice = useRef(NO_CHOICE);
 
-  function handleDay(day: Day, finger: Point): void {
-    store.set(draggedDaysAtom, { ...rangeBetween(anchor.current, day), fingerY: finger.y });
+  function handleAction(action: ChoiceAction, finger: Point): RangeChoice {
+    const next = nextChoice(choice.current, action, 'restart');
+    const { range, drag } = next;
+    choice.current = drag ? next : NO_CHOICE;
+    store.set(draggedDaysAtom, drag && range ? { range, fingerY: finger.y } : null);
+    if (range && !drag) routes.navigate('PlanEditor', { range });
+    return next;
   }
 
-  function handleStart(day: Day, finger: Point): void {
-    anchor.current = day;
-    handleDay(day, finger);
-  }
-
-  function handleCommit(): void {
-    const dragged = store.get(draggedDaysAtom);
-    store.set(draggedDaysAtom, null);
-    if (dragged) routes.navigate('PlanEditor', { range: rangeBetween(dragged.start, dragged.end) });
-  }
-
-  return useRangeDrag('create-drag', {
-    ...view,
-    onStart: handleStart,
-    onDay: handleDay,
-
-    onCommit: handleCommit,
-    onCancel: () => store.set(draggedDaysAtom, null)
-  });
+  return useRangeDrag('create-drag', area, handleAction);
 }

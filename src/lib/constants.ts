@@ -31,5 +31,8 @@ export const HOLD_MS = 300;
 /** A finger that travels further than this has swiped, not tapped. */
 export const TAP_SLOP = 12;
 
+/** The space between content and the side of the screen. */
+export const MARGIN = 16;
+
 /** Sheets and pages stay this narrow on a tablet. */
 export const COLUMN_WIDTH = 560;

@@ -2,7 +2,7 @@ import type { Day, DayRange, Plan, PlanOccurrence } from './types';
 
 export type Routes = {
   Home: undefined;
-  PlanEditor: { plan?: Plan; range?: DayRange };
+  PlanEditor: { opened?: PlanOccurrence; range?: DayRange };
   PlanDetail: PlanOccurrence;
   DayPlans: { day: Day };
   Paywall: undefined;

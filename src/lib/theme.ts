@@ -32,10 +32,20 @@ export const KIND_ICONS: Record<Kind, IconName> = {
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';
 
-/** A kind's bar, the text on it, and an edge that keeps a thin line of a pale colour visible. */
-type KindColors = { fill: string; ink: string; edge: string };
+type KindColors = {
+  fill: string;
+  ink: string;
 
-const kindColors = (fill: string, ink = BLACK, edge = fill): KindColors => ({ fill, ink, edge });
+  /** Keeps a thin line of a pale colour visible. */
+  edge: string;
+
+  /** Lies behind the days of a plan that leaves them free. */
+  wash: string;
+};
+
+function kindColors(fill: string, ink = BLACK, edge = fill): KindColors {
+  return { fill, ink, edge, wash: `${fill}26` };
+}
 
 const lightColors = {
   page: '#E5E5EA',

@@ -24,6 +24,9 @@ export type Plan = {
   repeatsYearly: boolean;
   createdAt: number;
   updatedAt: number;
+
+  /** Written only when true, and never on a plan that repeats. The code calls it a season. */
+  leavesDaysFree?: true;
 };
 
 /** The days that a plan covers once. A yearly plan has one of these for each year. */

@@ -3,13 +3,15 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { LANGUAGES } from '@/lib/constants';
 import type { Day, Language } from '@/lib/types';
 import { localDay } from '@/utils/days';
-import { clamp, modulo } from '@/utils/numbers';
+import { clamp } from '@/utils/numbers';
 
+import { readFirstWeekday } from './firstWeekday';
 import { readTextScale } from './textScale';
 
 export type Device = {
   today: Day;
   language: Language;
+  region: string | null;
 
   /** 0 for Monday to 6 for Sunday. */
   firstWeekday: number;
@@ -19,9 +21,6 @@ export type Device = {
 
 const LETTER_REGIONS = ['US', 'CA', 'MX', 'CL', 'CO', 'VE', 'PH'];
 const LARGEST_TEXT_SCALE = 1.5;
-
-// expo-localization counts weekdays from Sunday = 1.
-const EXPO_MONDAY = 2;
 
 export function readClock(epochMs = Date.now()): { day: Day; endsInMs: number } {
   return localDay(epochMs, getCalendars()[0].timeZone);
@@ -35,7 +34,8 @@ export function readDevice(): Device {
   return {
     today: readClock().day,
     language: spoken[0] ?? 'en',
-    firstWeekday: modulo((getCalendars()[0].firstWeekday ?? EXPO_MONDAY) - EXPO_MONDAY, 7),
+    region: locales[0].regionCode,
+    firstWeekday: readFirstWeekday(),
     paper: LETTER_REGIONS.includes(locales[0].regionCode ?? '') ? 'letter' : 'a4',
     textScale: clamp(readTextScale(), 1, LARGEST_TEXT_SCALE)
   };

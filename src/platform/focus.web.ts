@@ -1,4 +1,4 @@
-import type { TextInput, View } from 'react-native';
+import type { Text, TextInput, View } from 'react-native';
 
 import type { ArrowListener } from './focus';
 
@@ -12,13 +12,13 @@ const DAYS_BY_KEY: Record<string, number> = {
 // A sheet that is still sliding in must not make the page scroll to it.
 const IN_PLACE = { preventScroll: true };
 
-export function focusInput(input: TextInput): void {
-  (input as unknown as HTMLElement).focus(IN_PLACE);
+export const CAN_FOCUS_ON_MOUNT = true;
+
+export function moveFocusTo(target: View | Text | TextInput | null): void {
+  (target as unknown as HTMLElement | null)?.focus(IN_PLACE);
 }
 
-export function focusByTestId(testID: string): void {
-  document.querySelector<HTMLElement>(`[data-testid="${testID}"]`)?.focus(IN_PLACE);
-}
+export const focusInput = moveFocusTo;
 
 /** Makes Tab go round inside a sheet, and never to the screen behind it. */
 export function keepTabWithin(view: View): () => void {
@@ -42,7 +42,7 @@ export const listenForArrows: ArrowListener = (view, onStep) => {
   function handleKey(event: KeyboardEvent): void {
     if (!(event.key in DAYS_BY_KEY)) return;
     event.preventDefault();
-    onStep(DAYS_BY_KEY[event.key], (event.target as HTMLElement).dataset.testid ?? '');
+    onStep(DAYS_BY_KEY[event.key]);
   }
   area.addEventListener('keydown', handleKey);
   return () => area.removeEventListener('keydown', handleKey);

@@ -61,6 +61,11 @@ export function weekdayOf(day: Day): number {
   return modulo(day + EPOCH_WEEKDAY, 7);
 }
 
+/** The weekdays of that many days in a row. */
+export function weekdaysFrom(firstWeekday: number, count: number): number[] {
+  return sequence(firstWeekday, firstWeekday + count - 1).map((weekday) => weekday % 7);
+}
+
 export function isWeekend(day: Day): boolean {
   return weekdayOf(day) >= SATURDAY;
 }

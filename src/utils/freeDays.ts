@@ -1,4 +1,4 @@
-import type { Day, DayRange, Month, PlanOccurrence } from '@/lib/types';
+import type { Day, DayRange, Month, Plan, PlanOccurrence } from '@/lib/types';
 
 import { monthRange, weekendsWithin, yearRange } from './days';
 import type { OccurrenceLookup } from './occurrences';
@@ -17,10 +17,16 @@ export type StretchPart = DayRange & {
   hasMostRoom: boolean;
 };
 
+/** Whether a plan makes its days busy. Every count, list, note and search asks this. */
+export type FreeRule = (plan: Plan) => boolean;
+
+export function freeRule(yearlyLeaveDayFree: boolean): FreeRule {
+  return (plan) => !(plan.repeatsYearly ? yearlyLeaveDayFree : plan.leavesDaysFree);
+}
+
 /** Narrows a lookup to the occurrences that make a day busy. */
-export function busyOnly(lookup: OccurrenceLookup, yearlyLeaveDayFree: boolean): OccurrenceLookup {
-  if (!yearlyLeaveDayFree) return lookup;
-  return (range) => lookup(range).filter(({ plan }) => !plan.repeatsYearly);
+export function busyOnly(lookup: OccurrenceLookup, takesDays: FreeRule): OccurrenceLookup {
+  return (range) => lookup(range).filter(({ plan }) => takesDays(plan));
 }
 
 /** How many days of a range the occurrences cover. */

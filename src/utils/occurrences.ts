@@ -1,6 +1,8 @@
-import type { DayRange, Kind, Plan, PlanOccurrence } from '@/lib/types';
+import { LAST_YEAR } from '@/lib/constants';
+import type { Day, DayRange, Kind, Plan, PlanOccurrence } from '@/lib/types';
 
-import { dayInMonth, fromIso, yearOf, yearRange } from './days';
+import { dayInMonth, fromIso, sameDateIn, yearOf, yearRange } from './days';
+import { clamp } from './numbers';
 import { overlaps } from './ranges';
 
 /** Gives the occurrences that touch a range, earliest first and then longest first. */
@@ -11,6 +13,23 @@ const YEARS_KEPT = 4;
 
 export function isYearlyKind(kind: Kind): boolean {
   return kind === 'birthday' || kind === 'anniversary';
+}
+
+export function isSeason({ plan }: PlanOccurrence): boolean {
+  return plan.leavesDaysFree === true;
+}
+
+/** The repeat of a yearly range that is under way or comes next. */
+export function comingRepeat(range: DayRange, firstYear: number, today: Day): DayRange {
+  const repeatIn = (year: number): DayRange => {
+    const start = sameDateIn(year, range.start);
+    return { start, end: start + range.end - range.start };
+  };
+
+  // A year that is still being typed can be anything.
+  let year = clamp(firstYear || 0, yearOf(today) - 1, LAST_YEAR);
+  while (repeatIn(year).end < today) year++;
+  return repeatIn(year);
 }
 
 export function storedRange(plan: Plan): DayRange {

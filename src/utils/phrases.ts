@@ -1,39 +1,66 @@
 import type { Day, DayRange, PlanOccurrence } from '@/lib/types';
 
 import type { BackupFault } from './backup';
-import { busyDayCount } from './freeDays';
+import { busyDayCount, type FreeRule } from './freeDays';
+import { isSeason } from './occurrences';
 import { dayCount } from './ranges';
 import { fitText } from './textFit';
+import { shownTitle } from './titles';
 import type { Translate } from './translator';
 
 // Sentences that are put together from several strings.
 
-const MOST_NAMES = 20;
+const MOST_NAMES = 100;
 const QUOTED_TITLE_EMS = 20;
 
 function titleList(t: Translate, occurrences: PlanOccurrence[]): string {
   const plans = [...new Set(occurrences.map(({ plan }) => plan))];
-  const names = plans.slice(0, MOST_NAMES).map(({ title }) => title);
+  const names = plans.slice(0, MOST_NAMES).map(({ title }) => shownTitle(title));
   if (plans.length > MOST_NAMES) names.push(t('others', { count: plans.length - MOST_NAMES }));
   if (names.length === 1) return names[0];
   return t('and', { first: names.slice(0, -1).join(', '), last: names[names.length - 1] });
 }
 
-export function overlapNote(t: Translate, range: DayRange, overlapped: PlanOccurrence[]): string {
-  if (overlapped.length === 0) return t('overlap.none');
+/** Adds to a note the plans that lie on its days and leave them free. */
+function withBystanders(t: Translate, note: string, bystanders: PlanOccurrence[]): string {
+  const seasons = bystanders.filter(isSeason);
+  const repeats = bystanders.filter((occurrence) => !isSeason(occurrence));
+  return [
+    note,
+    ...(seasons.length > 0 ? [t('overlap.during', { names: titleList(t, seasons) })] : []),
+    ...(repeats.length > 0 ? [t('overlap.alongside', { names: titleList(t, repeats) })] : [])
+  ].join(', ');
+}
+
+/** Makes a note on the occurrences in a range, from its words for those that take their days. */
+function noteOn(wordsFor: (t: Translate, range: DayRange, busy: PlanOccurrence[]) => string) {
+  return (t: Translate, range: DayRange, found: PlanOccurrence[], takesDays: FreeRule): string =>
+    withBystanders(
+      t,
+      wordsFor(
+        t,
+        range,
+        found.filter(({ plan }) => takesDays(plan))
+      ),
+      found.filter(({ plan }) => !takesDays(plan))
+    );
+}
+
+export const overlapNote = noteOn((t, range, busy) => {
+  if (busy.length === 0) return t('overlap.none');
 
   // Before a long list the day count comes first, where it cannot be cut off.
-  return t(overlapped.length > 2 ? 'overlap.many' : 'overlap.few', {
-    names: titleList(t, overlapped),
-    days: t('days', { count: busyDayCount(overlapped, range) })
+  return t(busy.length > 2 ? 'overlap.many' : 'overlap.few', {
+    names: titleList(t, busy),
+    days: t('days', { count: busyDayCount(busy, range) })
   });
-}
+});
 
-export function dragNote(t: Translate, range: DayRange, overlapped: PlanOccurrence[]): string {
+export const dragNote = noteOn((t, range, busy) => {
   const days = t('days', { count: dayCount(range) });
-  if (overlapped.length === 0) return t('drag.free', { days });
-  return t('drag.overlap', { days, names: titleList(t, overlapped) });
-}
+  if (busy.length === 0) return t('drag.free', { days });
+  return t('drag.overlap', { days, names: titleList(t, busy) });
+});
 
 export function countdown(t: Translate, { start, end }: DayRange, today: Day): string {
   if (start > today) return t('countdown.ahead', { count: start - today });

@@ -2,9 +2,8 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
 import { FIRST_YEAR, KINDS, LAST_YEAR, MAX_PLAN_DAYS, MAX_TITLE_LENGTH } from '@/lib/constants';
-import type { DayRange, Plan } from '@/lib/types';
+import type { Plan } from '@/lib/types';
 
-import { toIso } from './days';
 import { isYearlyKind, storedRange } from './occurrences';
 import { dayCount } from './ranges';
 
@@ -26,7 +25,11 @@ function isShortEnough(title: string): boolean {
   return title.length <= MAX_TITLE_LENGTH || countGraphemes(title) <= MAX_TITLE_LENGTH;
 }
 
-const titleSchema = z.string().trim().min(1, 'titleBlank').refine(isShortEnough, 'titleLong');
+export const titleSchema = z
+  .string()
+  .trim()
+  .min(1, 'titleBlank')
+  .refine(isShortEnough, 'titleLong');
 
 const dateSchema = z.iso
   .date({ error: 'date', abort: true })
@@ -35,7 +38,7 @@ const dateSchema = z.iso
     abort: true
   });
 
-function faultBetweenFields(plan: Plan): PlanFault | null {
+function faultBetweenFields(plan: Omit<Plan, 'leavesDaysFree'>): PlanFault | null {
   const days = dayCount(storedRange(plan));
   if (days < 1) return 'endsBeforeStart';
   if (days > MAX_PLAN_DAYS) return 'tooLong';
@@ -51,37 +54,13 @@ export const planSchema = z
     endDate: dateSchema,
     repeatsYearly: z.boolean(),
     createdAt: z.number(),
-    updatedAt: z.number()
+    updatedAt: z.number(),
+    leavesDaysFree: z.boolean().nullish()
   })
   .check(({ value, issues }) => {
     const message = faultBetweenFields(value);
     if (message) issues.push({ code: 'custom', message, input: value });
-  });
-
-/** The form's values. The picker can give only a valid range, so it need only be there. */
-export const draftSchema = z.object({
-  title: titleSchema,
-  kind: z.enum(KINDS),
-  range: z.custom<DayRange | null>().pipe(z.custom<DayRange>(Boolean, 'noDates'))
-});
-
-export type DraftFault = 'titleBlank' | 'titleLong' | 'noDates';
-export type Draft = z.input<typeof draftSchema>;
-export type ValidDraft = z.output<typeof draftSchema>;
-
-export function planFromDraft(
-  { title, kind, range }: ValidDraft,
-  { id, createdAt }: Pick<Plan, 'id' | 'createdAt'>,
-  now: number
-): Plan {
-  return {
-    id,
-    title,
-    kind,
-    startDate: toIso(range.start),
-    endDate: toIso(range.end),
-    repeatsYearly: isYearlyKind(kind),
-    createdAt,
-    updatedAt: now
-  };
-}
+  })
+  .transform(({ leavesDaysFree, ...plan }): Plan =>
+    leavesDaysFree && !plan.repeatsYearly ? { ...plan, leavesDaysFree } : plan
+  );

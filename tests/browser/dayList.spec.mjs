@@ -157,7 +157,8 @@ test('renaming a repeat keeps its first year, and Delete asks about every year',
     /Mon 17 May 2027.*in 131 days.*Every year since 1941/
   );
   await app.tap('detail-edit');
-  await expect(app.cell('1941-05-17')).toBeInViewport();
+  await expect(app.cell('05-17')).toBeInViewport();
+  await expect(app.get('since-year')).toHaveValue('1941');
   await app.save('Grandma');
   expect(await app.storedPlans()).toMatchObject([{ title: 'Grandma', startDate: '1941-05-17' }]);
   await expect(app.get('year-title')).toHaveText('2027');

@@ -12,11 +12,12 @@ import { fillDraft, get, has, launch, press, settle, storedPlans } from './phone
 const onJanuary = (date) => ({ x: 200, y: 40 + (date - 4) * 44 + 22 });
 
 async function drag(name, from, to, lastState = State.END) {
+  const at = ({ x, y }) => ({ x, y, absoluteX: x, absoluteY: y + 100 });
   const steps = [
-    { state: State.BEGAN, ...from },
-    { state: State.ACTIVE, ...from },
-    to,
-    { state: lastState, ...to }
+    { state: State.BEGAN, ...at(from) },
+    { state: State.ACTIVE, ...at(from) },
+    at(to),
+    { state: lastState, ...at(to) }
   ];
   act(() => fireGestureHandler(getByGestureTestId(name), steps));
   await settle();

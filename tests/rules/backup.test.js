@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 
 import { fitsInBackup, readBackup, writeBackup } from '@/utils/backup';
+import { draftSchemaFor, newDraft } from '@/utils/draft';
 import { faultCause } from '@/utils/phrases';
 import { checkPlans, mergePlans } from '@/utils/planList';
-import { draftSchema } from '@/utils/planSchema';
 import { createTranslator } from '@/utils/translator';
 
 import { backupOf, FAMILY, fillerPlans, plan } from '../support/plans.mjs';
@@ -99,7 +99,7 @@ test('the form and the import both count an emoji as one character', () => {
   const verdicts = [60, 61].map((length) => {
     const title = '👨‍👩‍👧'.repeat(length);
     return [
-      draftSchema.safeParse({ title, kind: 'trip', range: range('01-01') }).success,
+      draftSchemaFor(0).safeParse({ ...newDraft([], range('01-01')), title }).success,
       'plans' in read(backupOf([{ ...lisbon, title }]))
     ];
   });

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 
 import { monthsOfYear, yearRange } from '@/utils/days';
-import { busyOnly, countedDays, findFree, partsByMonth, requestedPart } from '@/utils/freeDays';
+import {
+  busyOnly,
+  countedDays,
+  findFree,
+  freeRule,
+  partsByMonth,
+  requestedPart
+} from '@/utils/freeDays';
 import { sequence } from '@/utils/numbers';
 import { createOccurrenceLookup } from '@/utils/occurrences';
 import { partsWithin, singleDay, totalDays } from '@/utils/ranges';
@@ -15,7 +22,7 @@ test.each([
   [false, { days: 270, stretches: 17, fortnight: range('01-20', '02-12'), weekends: 31, july: 19 }],
   [true, { days: 273, stretches: 14, fortnight: range('01-06', '02-12'), weekends: 32, july: 20 }]
 ])('the family year, with birthdays free: %s', (birthdaysFree, expected) => {
-  const busy = busyOnly(createOccurrenceLookup(FAMILY), birthdaysFree);
+  const busy = busyOnly(createOccurrenceLookup(FAMILY), freeRule(birthdaysFree));
   const find = (filter) => findFree(busy, countedDays(2027, TODAY), filter);
   expect({
     days: totalDays(find('any')),

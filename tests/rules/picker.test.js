@@ -3,9 +3,10 @@ import fc from 'fast-check';
 import { ALL_DAYS } from '@/utils/days';
 import { sequence } from '@/utils/numbers';
 import { createOccurrenceLookup } from '@/utils/occurrences';
-import { nextChoice, nextFree } from '@/utils/rangeChoice';
+import { nextFree } from '@/utils/picker/nextFree';
+import { endSetByTap, nextChoice } from '@/utils/picker/rangeChoice';
+import { createWeekGrid } from '@/utils/picker/weekRows';
 import { dayCount } from '@/utils/ranges';
-import { createWeekGrid } from '@/utils/weekRows';
 
 import { plan } from '../support/plans.mjs';
 import { day, range } from './samples';
@@ -16,7 +17,10 @@ const drag = (from, to, type = 'dragEnd') => [
   { type: 'dragTo', day: day(to) },
   { type }
 ];
-const after = (...actions) => actions.flat().reduce(nextChoice, { range: null });
+const ask = (end) => ({ type: 'ask', end });
+const play = (opening, habit, actions) =>
+  actions.flat().reduce((choice, action) => nextChoice(choice, action, habit), { range: opening });
+const after = (...actions) => play(null, 'restart', actions);
 const chosen = [tap('07-10'), tap('07-14')];
 
 test.each([
@@ -36,14 +40,10 @@ test.each([
     [tap('07-10'), drag('07-14', '07-14')],
     range('07-10', '07-14')
   ],
-  [
-    'the summary opens an end',
-    [chosen, { type: 'openEnd', end: 'start' }, tap('07-02')],
-    range('07-02', '07-14')
-  ],
+  ['the summary opens an end', [chosen, ask('start'), tap('07-02')], range('07-02', '07-14')],
   ['a drag stops at 366 days', [drag('01-01', '2029-01-01')], range('01-01', '2028-01-01')],
   ['two taps reach 366 days', [tap('01-01'), tap('2028-01-01')], range('01-01', '2028-01-01')],
-  ['Clear leaves nothing', [chosen, { type: 'clear' }], null]
+  ['Clear leaves nothing', [chosen, { type: 'set', range: null }], null]
 ])('%s', (_, actions, expected) => {
   expect(after(...actions).range).toEqual(expected);
 });
@@ -51,36 +51,131 @@ test.each([
 test('a second tap too far away starts anew and says why', () => {
   expect(after(tap('01-01'), tap('2028-01-02'))).toEqual({
     range: range('2028-01-02'),
-    openEnd: 'end',
+    awaits: 'secondDay',
     notice: 'tooLong'
   });
 });
 
+test.each([
+  ['a one-day plan moves', range('03-09'), [ask('start'), tap('03-16')], range('03-16')],
+  [
+    'a start past the end keeps the length',
+    range('07-10', '07-14'),
+    [ask('start'), tap('07-20')],
+    range('07-20', '07-24')
+  ],
+  [
+    'a new start, then a new end',
+    range('07-10', '07-18'),
+    [ask('start'), tap('07-17'), tap('07-25')],
+    range('07-17', '07-25')
+  ],
+  ['one tap moves it', range('04-30', '05-03'), [tap('05-05')], range('05-05', '05-08')],
+  [
+    'an end before the start keeps the length',
+    range('07-10', '07-14'),
+    [ask('end'), tap('07-08')],
+    range('07-04', '07-08')
+  ],
+  [
+    'a hold inside moves it whole',
+    range('07-10', '07-14'),
+    [drag('07-12', '07-19')],
+    range('07-17', '07-21')
+  ],
+  [
+    'it stops whole at 2100',
+    range('2100-12-20', '2100-12-24'),
+    [drag('2100-12-21', '2100-12-31')],
+    range('2100-12-27', '2100-12-31')
+  ],
+  [
+    'picking it up and putting it down changes nothing',
+    range('07-10', '07-14'),
+    [drag('07-12', '07-12'), drag('07-14', '07-14')],
+    range('07-10', '07-14')
+  ]
+])('in Edit, %s', (_, saved, actions, expected) => {
+  expect(play(saved, 'move', actions).range).toEqual(expected);
+});
+
+test.each([
+  ['05-05', { sets: 'end', range: range('04-30', '05-05') }],
+  ['04-28', { sets: 'start', range: range('04-28', '05-03') }],
+  ['05-02', { sets: 'end', range: range('04-30', '05-02') }],
+  ['05-01', { sets: 'start', range: range('05-01', '05-03') }],
+  ['04-30', undefined],
+  ['2029-01-01', undefined]
+])('a tap on %s that replaces 30 Apr to 3 May has this other reading', (date, other) => {
+  expect(play(range('04-30', '05-03'), 'move', [tap(date)]).other).toEqual(other);
+});
+
+test('a yearly plan moves with each tap, and grows only from the summary', () => {
+  const taps = [tap('04-13'), tap('04-20')];
+  expect(play(null, 'yearly', taps).range).toEqual(range('04-20'));
+  expect(play(null, 'yearly', [taps, ask('end'), tap('04-22')]).range).toEqual(
+    range('04-20', '04-22')
+  );
+});
+
+const anyDay = fc.oneof(
+  fc.integer({ min: ALL_DAYS.start, max: ALL_DAYS.end }),
+  fc.constantFrom(ALL_DAYS.start, ALL_DAYS.end),
+  fc.nat(800),
+  fc.nat(4)
+);
+const anyEnd = fc.constantFrom('start', 'end');
+const anyHabit = fc.constantFrom('restart', 'move', 'yearly');
+const anyActions = fc.array(
+  fc.record({
+    type: fc.constantFrom('tap', 'dragStart', 'dragTo', 'dragEnd', 'dragCancel', 'set', 'ask'),
+    day: anyDay,
+    end: anyEnd,
+    range: fc.constant(null)
+  }),
+  { maxLength: 40, size: 'max' }
+);
+const check = (...parts) => fc.assert(fc.property(...parts), { numRuns: 1000 });
+
 test('any sequence of taps and drags leaves a valid range or none', () => {
-  const anyAction = fc.record({
-    type: fc.constantFrom(
-      'tap',
-      'dragStart',
-      'dragTo',
-      'dragEnd',
-      'dragCancel',
-      'clear',
-      'openEnd'
-    ),
-    day: fc.oneof(fc.integer({ min: ALL_DAYS.start, max: ALL_DAYS.end }), fc.nat(800), fc.nat(4)),
-    end: fc.constantFrom('start', 'end')
+  const isValid = (one) =>
+    dayCount(one) >= 1 &&
+    dayCount(one) <= 366 &&
+    one.start >= ALL_DAYS.start &&
+    one.end <= ALL_DAYS.end;
+  check(anyHabit, anyActions, (habit, actions) => {
+    const ranges = actions.map((_, at) => play(null, habit, actions.slice(0, at + 1)).range);
+    expect(ranges.filter((one) => one && !isValid(one))).toEqual([]);
   });
-  fc.assert(
-    fc.property(fc.array(anyAction, { maxLength: 40, size: 'max' }), (actions) => {
-      const ranges = actions.map((_, at) => after(actions.slice(0, at + 1)).range).filter(Boolean);
-      const isValid = (one) =>
-        dayCount(one) >= 1 &&
-        dayCount(one) <= 366 &&
-        one.start >= ALL_DAYS.start &&
-        one.end <= ALL_DAYS.end;
-      expect(ranges.filter((one) => !isValid(one))).toEqual([]);
-    }),
-    { numRuns: 1000 }
+});
+
+test('a date that was asked for as the start or the end becomes just that', () => {
+  check(anyHabit, anyActions, anyEnd, anyDay, (habit, actions, end, date) => {
+    const chosenRange = play(null, habit, [actions, ask(end), { type: 'tap', day: date }]).range;
+    expect(chosenRange[end]).toBe(date);
+  });
+});
+
+test('a tap sets the date that the summary marks, or swaps with the start', () => {
+  check(anyHabit, anyActions, anyDay, (habit, actions, date) => {
+    const before = play(null, habit, actions);
+    const { range: given, notice } = nextChoice(before, { type: 'tap', day: date }, habit);
+    const swaps = before.awaits === 'secondDay' && date < before.range.start && !notice;
+    expect(given[swaps ? 'start' : endSetByTap(before, habit)]).toBe(date);
+  });
+});
+
+test("the first tap in Edit keeps the plan's length", () => {
+  const anyStart = fc.integer({ min: ALL_DAYS.start, max: ALL_DAYS.end - 365 });
+  check(
+    fc.constantFrom('move', 'yearly'),
+    anyStart,
+    fc.nat(365),
+    anyStart,
+    (habit, start, extra, date) => {
+      const moved = play({ start, end: start + extra }, habit, [{ type: 'tap', day: date }]).range;
+      expect(moved).toEqual({ start: date, end: date + extra });
+    }
   );
 });
 

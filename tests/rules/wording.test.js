@@ -1,10 +1,11 @@
 import { createDateWording } from '@/utils/dateWording';
+import { freeRule } from '@/utils/freeDays';
 import { createOccurrenceLookup } from '@/utils/occurrences';
 import { countdown, overlapNote } from '@/utils/phrases';
 import { fitText, wrapText } from '@/utils/textFit';
 import { createTranslator, STRINGS } from '@/utils/translator';
 
-import { plan } from '../support/plans.mjs';
+import { plan, season } from '../support/plans.mjs';
 import { day, range } from './samples';
 
 const t = createTranslator('en');
@@ -37,13 +38,49 @@ test.each([
   expect(createDateWording('en').range(days, { weekdays: true, impliedYear: 2027 })).toBe(text);
 });
 
+test.each([
+  ['en', 'US', range('01-10', '01-14'), 'Sun, Jan 10 – Thu, Jan 14', 'Jan 10 – 14, 2027'],
+  [
+    'en',
+    'US',
+    range('12-28', '2028-01-04'),
+    'Tue, Dec 28, 2027 – Tue, Jan 4, 2028',
+    'Dec 28, 2027 – Jan 4, 2028'
+  ],
+  ['en', 'AU', range('01-10'), 'Sun 10 Jan', '10 Jan 2027'],
+  ['es', 'US', range('03-09', '03-16'), 'martes 9 – martes 16 marzo', '9 – 16 marzo 2027']
+])('dates in %s-%s follow the region and read one way', (language, region, days, long, short) => {
+  const dates = createDateWording(language, region);
+  expect([dates.range(days, { weekdays: true, impliedYear: 2027 }), dates.range(days)]).toEqual([
+    long,
+    short
+  ]);
+});
+
+test('a note follows the rule of free, then adds what leaves the days free', () => {
+  const lookup = createOccurrenceLookup([
+    season('Summer', '06-21', '09-07'),
+    plan('Leo', '1958-07-14', '1958-07-14', 'birthday')
+  ]);
+  const note = (days, yearlyFree, words = t) =>
+    overlapNote(words, days, lookup(days), freeRule(yearlyFree));
+  expect(note(range('07-01', '07-02'), false)).toBe('All free, in Summer');
+  expect(note(range('07-14'), false)).toBe('Overlaps Leo on 1 day, in Summer');
+  expect(note(range('07-14'), true)).toBe('All free, in Summer, alongside Leo');
+  expect(note(range('07-14'), false, createTranslator('es'))).toBe(
+    'Coincide con Leo durante 1 día, en Summer'
+  );
+});
+
 test('a title that looks like a placeholder stays as typed', () => {
   const lookup = createOccurrenceLookup([
     plan('%{days} $& {{x}}', '07-10'),
     plan('B', '07-10', '07-11')
   ]);
   const days = range('07-01', '07-31');
-  expect(overlapNote(t, days, lookup(days))).toBe('Overlaps B and %{days} $& {{x}} on 2 days');
+  expect(overlapNote(t, days, lookup(days), freeRule(false))).toBe(
+    'Overlaps B and %{days} $& {{x}} on 2 days'
+  );
 });
 
 test('the countdown', () => {

@@ -1,7 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-const FAMILY_FILE = 'tests/fixtures/family-year.json';
-export const FAMILY = JSON.parse(readFileSync(FAMILY_FILE, 'utf8')).plans;
+const plansIn = (name) => JSON.parse(readFileSync(`tests/fixtures/${name}.json`, 'utf8')).plans;
+
+export const FAMILY = plansIn('family-year');
+export const SCHOOL = plansIn('school-year');
+export const CONCERTS = plansIn('concert-year');
 
 const DAY_MS = 86_400_000;
 const LONGEST = {
@@ -45,6 +48,12 @@ export function plan(title, start, end = start, kind = 'trip') {
     updatedAt: made
   };
 }
+
+/** A plan that leaves its days free. */
+export const season = (title, start, end) => ({
+  ...plan(title, start, end, 'family'),
+  leavesDaysFree: true
+});
 
 export function fillerPlans(count) {
   return Array.from({ length: count }, (_, index) => plan(`Filler ${index + 1}`, '02-10'));

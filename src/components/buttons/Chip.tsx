@@ -11,23 +11,33 @@ type ChipProps = Omit<TouchableProps, 'children'> & {
   text: string;
   icon?: IconName;
   colors: { fill: string; ink: string; border?: string; icon?: string };
+
+  /** The smaller types are for a crowded row. Two lines of `small` fit. */
+  variant?: 'control' | 'compact' | 'small';
   maxScale?: number;
 };
 
 /** A pill that looks slimmer than the 44 points that it takes touches on. */
-export default function Chip({ text, icon, colors, maxScale, ...rest }: ChipProps): ReactElement {
+export default function Chip(props: ChipProps): ReactElement {
+  const { text, icon, colors, variant = 'control', maxScale, ...rest } = props;
+
   return (
     <Touchable className="h-11 justify-center" {...rest}>
       <View
         className="h-9 flex-row items-center justify-center gap-1 rounded-full border"
         style={{
-          paddingHorizontal: icon ? 8 : 10,
+          paddingHorizontal: variant === 'control' ? 10 : 4,
           backgroundColor: colors.fill,
           borderColor: colors.border ?? colors.fill
         }}
       >
         {icon && <Glyph name={icon} size={16} color={colors.icon ?? colors.ink} />}
-        <Typography variant="control" maxScale={maxScale} style={{ color: colors.ink }}>
+        <Typography
+          variant={variant}
+          maxScale={maxScale}
+          className="shrink text-center"
+          style={{ color: colors.ink }}
+        >
           {text}
         </Typography>
       </View>

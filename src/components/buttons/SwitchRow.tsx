@@ -10,6 +10,7 @@ import Touchable from './Touchable';
 
 type SwitchRowProps = {
   text: string;
+  hint?: string;
   testID: string;
   isOn: boolean;
 
@@ -20,7 +21,8 @@ type SwitchRowProps = {
 const KNOB = { width: 22, height: 22, alignItems: 'center', justifyContent: 'center' } as const;
 
 /** A switch that takes a tap on its label too. */
-export default function SwitchRow({ text, testID, isOn, onChange }: SwitchRowProps): ReactElement {
+export default function SwitchRow(props: SwitchRowProps): ReactElement {
+  const { text, hint, testID, isOn, onChange } = props;
   const { palette } = useDisplay();
 
   return (
@@ -33,9 +35,16 @@ export default function SwitchRow({ text, testID, isOn, onChange }: SwitchRowPro
       className="min-h-11 flex-1 flex-row items-center gap-2"
       onPress={() => onChange?.(!isOn)}
     >
-      <Typography variant="caption" color="second" maxScale={1.05} className="shrink grow">
-        {text}
-      </Typography>
+      <View className="flex-1 pl-1">
+        <Typography variant="compact" color="second" maxScale={1}>
+          {text}
+        </Typography>
+        {hint && (
+          <Typography variant="fine" color="second" maxScale={1} numberOfLines={1}>
+            {hint}
+          </Typography>
+        )}
+      </View>
       <View
         className="w-11 rounded-full p-0.5"
         style={{ backgroundColor: isOn ? palette.accent : palette.past }}

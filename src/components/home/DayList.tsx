@@ -9,7 +9,7 @@ import { useCalendarActions } from '@/hooks/useCalendarActions';
 import { END_PADDING, useDayListScroll } from '@/hooks/useDayListScroll';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useDragToCreate } from '@/hooks/useDragToCreate';
-import type { Point, Size } from '@/lib/types';
+import type { Size } from '@/lib/types';
 import { StickyScrollView } from '@/platform/sticky';
 import { dayListLayout } from '@/utils/dayListLayout';
 import { firstDayOf, monthRange, monthsOfYear } from '@/utils/days';
@@ -70,13 +70,11 @@ export default function DayList({ width, height }: Size): ReactElement {
   const scroll = useDayListScroll(layout, height);
   const drag = useDragToCreate({
     dayAt: ({ y }) => layout.dayAt(clamp(y, HEADING_HEIGHT, height) + scroll.offset.current),
-    onFrame: handleDragFrame
+    edge: {
+      pushAt: (finger, origin) => edgePush(finger.y, origin.y, height, EDGE_ZONE),
+      onPush: (push, elapsedMs) => scroll.nudge(edgeSpeed(push) * TOP_POINTS_PER_MS * elapsedMs)
+    }
   });
-
-  function handleDragFrame(finger: Point, origin: Point, elapsedMs: number): void {
-    const push = edgePush(finger.y, origin.y, height, EDGE_ZONE);
-    scroll.nudge(edgeSpeed(push) * TOP_POINTS_PER_MS * elapsedMs);
-  }
 
   return (
     <HoldArea drag={drag} style={{ height }}>

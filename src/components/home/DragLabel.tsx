@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
 import { draggedDaysAtom } from '@/atoms/drag';
+import { freeRuleAtom } from '@/atoms/freeDays';
 import { lookupAtom } from '@/atoms/plans';
 import { useDisplay } from '@/hooks/useDisplay';
 import { FONTS } from '@/lib/theme';
@@ -27,11 +28,13 @@ export default function DragLabel(area: Size): ReactElement | null {
   const { palette, dates, textScale, t } = useDisplay();
 
   const dragged = useAtomValue(draggedDaysAtom);
+  const takesDays = useAtomValue(freeRuleAtom);
   const lookup = useAtomValue(lookupAtom);
 
   if (!dragged) return null;
-  const text = dates.range(dragged, { weekdays: true, impliedYear: yearOf(dragged.start) });
-  const note = dragNote(t, dragged, lookup(dragged));
+  const { range } = dragged;
+  const text = dates.range(range, { weekdays: true, impliedYear: yearOf(range.start) });
+  const note = dragNote(t, range, lookup(range), takesDays);
 
   // Its size is worked out, not laid out, as it changes on almost every frame.
   const noteFont = 14 * textScale;

@@ -20,7 +20,7 @@ export default function DragSelection({ months, scale, cornerOf }: DragSelection
   if (!dragged) return null;
   return months.map((month) => {
     const days = monthRange(month);
-    const part = intersection(dragged, days);
+    const part = intersection(dragged.range, days);
     if (!part) return null;
     const rows = rowsRect(part, days.start, scale);
     const corner = cornerOf(month);

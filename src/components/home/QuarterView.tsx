@@ -8,7 +8,7 @@ import { useColumnLayout } from '@/hooks/useColumnLayout';
 import { useDragToCreate } from '@/hooks/useDragToCreate';
 import { useQuarterPages } from '@/hooks/useQuarterPages';
 import { useSwipeFeel } from '@/hooks/useSwipeFeel';
-import type { Point, Size } from '@/lib/types';
+import type { Size } from '@/lib/types';
 import { edgePush } from '@/utils/edgeScroll';
 
 import HoldArea from '../views/HoldArea';
@@ -23,7 +23,10 @@ export default function QuarterView(size: Size): ReactElement {
   const layout = useColumnLayout(3, size);
   const drag = useDragToCreate({
     dayAt: (point) => layout.dayAt(quarter * 3, point),
-    onFrame: handleDragFrame
+    edge: {
+      pushAt: (finger, origin) => edgePush(finger.x, origin.x, size.width, EDGE_ZONE),
+      onPush: handlePush
+    }
   });
 
   const stepQuarter = useSetAtom(stepQuarterAtom);
@@ -31,8 +34,8 @@ export default function QuarterView(size: Size): ReactElement {
   const waitedAtEdgeMs = useRef(0);
 
   /** A drag that rests at a side turns the page, within the viewed year. */
-  function handleDragFrame(finger: Point, origin: Point, elapsedMs: number): void {
-    const step = Math.sign(edgePush(finger.x, origin.x, size.width, EDGE_ZONE));
+  function handlePush(push: number, elapsedMs: number): void {
+    const step = Math.sign(push);
     const mayTurn = step !== 0 && Math.floor((quarter + step) / 4) === Math.floor(quarter / 4);
     waitedAtEdgeMs.current = mayTurn ? waitedAtEdgeMs.current + elapsedMs : 0;
     if (waitedAtEdgeMs.current < EDGE_WAIT_MS) return;

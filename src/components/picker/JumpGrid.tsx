@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
+import { moveFocusTo } from '@/platform/focus';
 
 import Touchable from '../buttons/Touchable';
 import Typography from '../text/Typography';
@@ -9,6 +10,9 @@ import Typography from '../text/Typography';
 type JumpGridProps = {
   values: number[];
   current: number;
+
+  /** Takes the keyboard's focus, as the button that led here is gone. */
+  focused?: number;
   columns: number;
   testIdOf: (value: number) => string;
   textOf: (value: number) => string;
@@ -18,7 +22,7 @@ type JumpGridProps = {
 
 /** One step of the jump panel. Everything in it is in sight without scrolling. */
 export default function JumpGrid(props: JumpGridProps): ReactElement {
-  const { values, current, columns, testIdOf, textOf, labelOf, onChoose } = props;
+  const { values, current, focused, columns, testIdOf, textOf, labelOf, onChoose } = props;
   const { palette } = useDisplay();
 
   return (
@@ -26,6 +30,7 @@ export default function JumpGrid(props: JumpGridProps): ReactElement {
       {values.map((value) => (
         <Touchable
           key={value}
+          ref={value === focused ? moveFocusTo : undefined}
           testID={testIdOf(value)}
           aria-label={labelOf?.(value)}
           className="h-11 items-center justify-center rounded-full"
@@ -36,9 +41,9 @@ export default function JumpGrid(props: JumpGridProps): ReactElement {
           onPress={() => onChoose(value)}
         >
           <Typography
-            variant="strong"
+            variant={columns > 4 ? 'compact' : 'strong'}
             color={value === current ? 'onAccent' : 'text'}
-            maxScale={1.2}
+            maxScale={columns > 4 ? 1 : 1.2}
           >
             {textOf(value)}
           </Typography>

@@ -1,10 +1,10 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
 import { FIRST_YEAR, LAST_YEAR } from '@/lib/constants';
 import type { Month } from '@/lib/types';
-import { focusByTestId } from '@/platform/focus';
+import { moveFocusTo } from '@/platform/focus';
 import { monthsOfYear, twoDigits, yearOfMonth } from '@/utils/days';
 import { sequence } from '@/utils/numbers';
 
@@ -25,10 +25,6 @@ export default function JumpPanel({ shownMonth, onMonth }: JumpPanelProps): Reac
 
   const decade = year - (year % 10);
 
-  // The button that led to a step is gone, so the keyboard's focus needs a new place.
-  const firstFocus = step === 'month' ? 'jump-year' : `jump-${step}-${decade}`;
-  useEffect(() => focusByTestId(firstFocus), [firstFocus]);
-
   function handleChoose(chosen: number, next: typeof step): void {
     if (next === 'month' || chosen !== decade) setYear(chosen);
     setStep(next);
@@ -37,13 +33,14 @@ export default function JumpPanel({ shownMonth, onMonth }: JumpPanelProps): Reac
   return (
     <View
       testID="jump-panel"
-      className="absolute inset-0 items-center gap-1"
+      className="absolute inset-0 items-center"
       style={{ backgroundColor: palette.group }}
     >
       {step === 'month' && (
         <>
           <YearStepper name="jump-year" year={year} onStep={(by) => setYear(year + by)}>
             <Chip
+              ref={moveFocusTo}
               testID="jump-year"
               aria-label={t('picker.otherYear', { year })}
               text={String(year)}
@@ -55,7 +52,7 @@ export default function JumpPanel({ shownMonth, onMonth }: JumpPanelProps): Reac
           <JumpGrid
             values={monthsOfYear(year)}
             current={shownMonth}
-            columns={3}
+            columns={4}
             testIdOf={(month) => `jump-month-${twoDigits((month % 12) + 1)}`}
             textOf={dates.shortMonth}
             labelOf={dates.monthAndYear}
@@ -67,7 +64,8 @@ export default function JumpPanel({ shownMonth, onMonth }: JumpPanelProps): Reac
         <JumpGrid
           values={DECADES}
           current={decade}
-          columns={5}
+          focused={decade}
+          columns={6}
           testIdOf={(value) => `jump-decade-${value}`}
           textOf={(value) => t('picker.decade', { year: value })}
           onChoose={(value) => handleChoose(value, 'year')}
@@ -77,7 +75,8 @@ export default function JumpPanel({ shownMonth, onMonth }: JumpPanelProps): Reac
         <JumpGrid
           values={sequence(decade, Math.min(decade + 9, LAST_YEAR))}
           current={yearOfMonth(shownMonth)}
-          columns={3}
+          focused={decade}
+          columns={4}
           testIdOf={(value) => `jump-year-${value}`}
           textOf={String}
           onChoose={(value) => handleChoose(value, 'month')}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
@@ -10,13 +10,15 @@ import Glyph from '../text/Glyph';
 import Typography from '../text/Typography';
 
 type MonthBarProps = {
+  buttonRef: Ref<View>;
   month: Month;
   isJumping: boolean;
   onToggleJump: () => void;
   onMonth: (month: Month) => void;
 };
 
-function MonthBar({ month, isJumping, onToggleJump, onMonth }: MonthBarProps): ReactElement {
+function MonthBar(props: MonthBarProps): ReactElement {
+  const { buttonRef, month, isJumping, onToggleJump, onMonth } = props;
   const { palette, dates, t } = useDisplay();
 
   const name = dates.monthAndYear(month);
@@ -24,13 +26,14 @@ function MonthBar({ month, isJumping, onToggleJump, onMonth }: MonthBarProps): R
   return (
     <View className="flex-row border-t" style={{ borderColor: palette.hairline }}>
       <Touchable
+        ref={buttonRef}
         testID="picker-jump"
         aria-label={t('picker.jump', { month: name })}
         aria-expanded={isJumping}
         className="h-11 flex-1 flex-row items-center gap-1 px-3"
         onPress={onToggleJump}
       >
-        <Typography variant="heading" maxScale={1.25}>
+        <Typography variant="heading" maxScale={1.05}>
           {name}
         </Typography>
         <Glyph name={isJumping ? 'chevron-up' : 'chevron-down'} size={22} color={palette.accent} />

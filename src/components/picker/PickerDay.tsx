@@ -3,9 +3,10 @@ import { memo, type ReactElement } from 'react';
 import { useDisplay } from '@/hooks/useDisplay';
 import { type ColorName, FONTS } from '@/lib/theme';
 import type { Day } from '@/lib/types';
+import { moveFocusTo } from '@/platform/focus';
 import { BLOCKS_SCROLL } from '@/platform/touchGuard';
 import { dayOfMonth, isWeekend, toIso } from '@/utils/days';
-import type { PickerMetrics } from '@/utils/pickerMetrics';
+import type { PickerMetrics } from '@/utils/picker/pickerMetrics';
 
 import TileTextButton from '../tiles/TileTextButton';
 
@@ -20,14 +21,16 @@ type PickerDayProps = {
   titles: string;
   role?: DayRole;
   isTabStop: boolean;
+  takesFocus: boolean;
   onTap: (day: Day) => void;
+  onFocus: (day: Day) => void;
 };
 
 function PickerDay(props: PickerDayProps): ReactElement {
-  const { day, column, metrics, titles, role, isTabStop, onTap } = props;
+  const { day, column, metrics, titles, role, isTabStop, takesFocus, onTap, onFocus } = props;
   const { palette, dates, today, t } = useDisplay();
 
-  const { cellWidth, rowHeight, disc, fontSize } = metrics;
+  const { cellWidth, rowHeight, bandTop, bandHeight, fontSize } = metrics;
   const isHandle = role !== undefined && role !== 'inRange';
   const label = [
     dates.full(day),
@@ -44,6 +47,7 @@ function PickerDay(props: PickerDayProps): ReactElement {
 
   return (
     <TileTextButton
+      ref={takesFocus ? moveFocusTo : undefined}
       testID={`pick-${toIso(day)}`}
       label={label.filter(Boolean).join(', ')}
       aria-selected={role !== undefined}
@@ -51,17 +55,17 @@ function PickerDay(props: PickerDayProps): ReactElement {
       style={{
         ...(isHandle && BLOCKS_SCROLL),
         left: column * cellWidth,
-        top: 0,
         width: cellWidth,
         height: rowHeight,
-        paddingBottom: rowHeight - disc,
+        paddingBottom: rowHeight - bandHeight - bandTop * 2,
         fontFamily: day < today && !role ? FONTS.medium : FONTS.bold,
         fontSize,
-        lineHeight: disc,
+        lineHeight: bandHeight + bandTop * 2,
         textAlign: 'center',
         color: palette[color()]
       }}
       onPress={() => onTap(day)}
+      onFocus={() => onFocus(day)}
     >
       {dayOfMonth(day)}
     </TileTextButton>

@@ -4,7 +4,7 @@ import { useDisplay } from '@/hooks/useDisplay';
 import { FONTS } from '@/lib/theme';
 import type { Month } from '@/lib/types';
 import { yearOf, yearOfMonth } from '@/utils/days';
-import type { PickerMetrics } from '@/utils/pickerMetrics';
+import type { PickerMetrics } from '@/utils/picker/pickerMetrics';
 import { textWidth } from '@/utils/textFit';
 
 import TileText from '../tiles/TileText';
@@ -31,10 +31,10 @@ export default function PickerMonthName({
     <TileText
       style={{
         left,
-        top: 0,
+        top: metrics.bandTop,
         fontFamily: FONTS.heavy,
         fontSize,
-        lineHeight: metrics.disc,
+        lineHeight: metrics.bandHeight,
         color: palette.text
       }}
     >

@@ -1,12 +1,14 @@
 import { memo, type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
 import type { Day, DayRange } from '@/lib/types';
 import { sequence } from '@/utils/numbers';
 import type { OccurrenceLookup } from '@/utils/occurrences';
-import type { PickerMetrics } from '@/utils/pickerMetrics';
+import { bandStyle, type PickerMetrics } from '@/utils/picker/pickerMetrics';
+import type { WeekGrid } from '@/utils/picker/weekRows';
 import { covers, overlaps } from '@/utils/ranges';
-import type { WeekGrid } from '@/utils/weekRows';
+import { drawableTitle } from '@/utils/titles';
 
 import Tile from '../tiles/Tile';
 import PickerDay, { type DayRole } from './PickerDay';
@@ -19,14 +21,17 @@ type PickerWeekProps = {
   grid: WeekGrid;
   metrics: PickerMetrics;
   lookup: OccurrenceLookup;
-
-  /** Given only to the rows that it touches, so that no other is drawn again when it changes. */
   range?: DayRange;
+  saved?: DayRange;
   tabStop?: Day;
+
+  /** An arrow key has just led to the tab stop. */
+  takesFocus: boolean;
 
   /** The month's name already stands right above, in the picker's bar. */
   hidesName: boolean;
   onTap: (day: Day) => void;
+  onFocus: (day: Day) => void;
 };
 
 function roleOf(day: Day, range?: DayRange): DayRole | undefined {
@@ -36,21 +41,30 @@ function roleOf(day: Day, range?: DayRange): DayRole | undefined {
 }
 
 function PickerWeek(props: PickerWeekProps): ReactElement {
-  const { row, grid, metrics, lookup, range, tabStop, hidesName, onTap } = props;
+  const { row, grid, metrics, lookup, range, saved, tabStop, takesFocus, hidesName, ...handlers } =
+    props;
   const { palette, today } = useDisplay();
 
   const { month, weekStart, days, namesMonth } = useMemo(() => grid.rowAt(row), [grid, row]);
   const occurrences = useMemo(() => (days ? lookup(days) : []), [days, lookup]);
 
-  const { width, cellWidth, rowHeight, disc } = metrics;
+  const { width, cellWidth, rowHeight, bandTop, bandHeight } = metrics;
 
   function titlesOn(day: Day): string {
     const onDay = occurrences.filter((occurrence) => covers(occurrence, day));
-    return onDay.map(({ plan }) => plan.title).join(', ');
+    return onDay.map(({ plan }) => drawableTitle(plan.title)).join(', ');
   }
 
   return (
-    <Tile style={{ left: 0, top: row * rowHeight, width, height: rowHeight }}>
+    <Tile
+      style={{
+        top: row * rowHeight,
+        width,
+        height: rowHeight,
+        borderBottomWidth: StyleSheet.hairlineWidth,
+        borderColor: palette.hairline
+      }}
+    >
       {namesMonth && !hidesName && (
         <PickerMonthName
           month={month}
@@ -69,15 +83,26 @@ function PickerWeek(props: PickerWeekProps): ReactElement {
           {range && overlaps(range, days) && (
             <RangeBand range={range} days={days} weekStart={weekStart} metrics={metrics} />
           )}
+          {saved && overlaps(saved, days) && (
+            <Tile
+              testID="saved-band"
+              style={{
+                ...bandStyle(saved, days, weekStart, metrics),
+                borderWidth: 1,
+                borderStyle: 'dashed',
+                borderColor: palette.accent
+              }}
+            />
+          )}
           {covers(days, today) && (
             <Tile
               testID="picker-today"
               style={{
-                left: (today - weekStart + 0.5) * cellWidth - disc / 2,
-                top: 0,
-                width: disc,
-                height: disc,
-                borderRadius: disc / 2,
+                left: (today - weekStart + 0.5) * cellWidth - bandHeight / 2,
+                top: bandTop,
+                width: bandHeight,
+                height: bandHeight,
+                borderRadius: bandHeight / 2,
                 borderWidth: 2,
                 borderColor: palette.accent
               }}
@@ -92,7 +117,8 @@ function PickerWeek(props: PickerWeekProps): ReactElement {
               titles={titlesOn(day)}
               role={roleOf(day, range)}
               isTabStop={day === tabStop}
-              onTap={onTap}
+              takesFocus={takesFocus && day === tabStop}
+              {...handlers}
             />
           ))}
         </>

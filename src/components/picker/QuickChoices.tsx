@@ -2,36 +2,57 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
-import type { QuickChoice } from '@/utils/rangeChoice';
-import { textWidth } from '@/utils/textFit';
+import type { DayRange } from '@/lib/types';
+import { yearOf } from '@/utils/days';
+import type { QuickChoice } from '@/utils/picker/nextFree';
+import type { RangeChoice } from '@/utils/picker/rangeChoice';
 
 import Chip from '../buttons/Chip';
 
-type QuickChoicesProps = { width: number; onChoose: (kind: QuickChoice) => void };
+type QuickChoicesProps = {
+  other: RangeChoice['other'];
+  isNarrow: boolean;
+  onSet: (range: DayRange) => void;
+  onChoose: (kind: QuickChoice) => void;
+};
 
-// What the chips' paddings and margins take of the line, and the size of their type.
-const SPACING = 78;
-const TYPE_SIZE = 14;
+/** The other reading of the last tap, when it has one, and the two searches for free days. */
+function QuickChoices({ other, isNarrow, onSet, onChoose }: QuickChoicesProps): ReactElement {
+  const { palette, dates, t } = useDisplay();
 
-function QuickChoices({ width, onChoose }: QuickChoicesProps): ReactElement {
-  const { palette, t } = useDisplay();
-
-  const [weekend, week] = [t('picker.nextWeekend'), t('picker.nextWeek')];
   const look = {
-    repeats: true,
-    colors: { fill: palette.freeTint, ink: palette.free },
-    maxScale: (width - SPACING) / textWidth(weekend + week, TYPE_SIZE)
-  };
+    variant: other || isNarrow ? 'small' : 'compact',
+    maxScale: 1,
+    style: { flex: 1 }
+  } as const;
+  const search = { ...look, repeats: true, colors: { fill: palette.freeTint, ink: palette.free } };
+  const otherDay = other?.range[other.sets] ?? 0;
 
   return (
-    <View className="flex-row gap-2 px-3 pb-0.5">
+    <View className="flex-row gap-1.5 px-2">
+      {other && (
+        <Chip
+          testID="range-other"
+          text={t(`picker.other.${other.sets}`, {
+            date: dates.day(otherDay, { impliedYear: yearOf(otherDay) })
+          })}
+          colors={{ fill: palette.accentTint, ink: palette.text, border: palette.accent }}
+          onPress={() => onSet(other.range)}
+          {...look}
+        />
+      )}
       <Chip
         testID="next-free-weekend"
-        text={weekend}
+        text={t('picker.nextWeekend')}
         onPress={() => onChoose('weekends')}
-        {...look}
+        {...search}
       />
-      <Chip testID="next-free-week" text={week} onPress={() => onChoose('7')} {...look} />
+      <Chip
+        testID="next-free-week"
+        text={t('picker.nextWeek')}
+        onPress={() => onChoose('7')}
+        {...search}
+      />
     </View>
   );
 }

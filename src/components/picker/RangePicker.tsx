@@ -1,53 +1,58 @@
 import { useStore } from 'jotai';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { dayInSightAtom } from '@/atoms/position';
-import { yearlyLeaveDayFreeAtom } from '@/atoms/settings';
+import { monthInViewAtom } from '@/atoms/position';
+import { useOtherPlans } from '@/hooks/picker/useOtherPlans';
+import { useQuickChoice } from '@/hooks/picker/useQuickChoice';
+import { useRangeChoice } from '@/hooks/picker/useRangeChoice';
+import { useWeekScroll } from '@/hooks/picker/useWeekScroll';
 import { useBackAction } from '@/hooks/useBackAction';
 import { useDisplay } from '@/hooks/useDisplay';
-import { useOtherPlans } from '@/hooks/useOtherPlans';
-import { useRangeChoice } from '@/hooks/useRangeChoice';
 import { useSteadyHandler } from '@/hooks/useSteadyHandler';
-import { useWeekScroll } from '@/hooks/useWeekScroll';
 import type { DayRange, Month } from '@/lib/types';
-import { focusByTestId } from '@/platform/focus';
+import { moveFocusTo } from '@/platform/focus';
 import { FIRST_MONTH, firstDayOf, LAST_MONTH } from '@/utils/days';
-import { busyOnly } from '@/utils/freeDays';
+import { firstYearOf } from '@/utils/draft';
 import { clamp } from '@/utils/numbers';
-import { pickerMetrics } from '@/utils/pickerMetrics';
-import { nextFree, type QuickChoice } from '@/utils/rangeChoice';
-import { singleDay } from '@/utils/ranges';
-import { createWeekGrid } from '@/utils/weekRows';
+import { pickerMetrics } from '@/utils/picker/pickerMetrics';
+import { endSetByTap, type RangeEnd } from '@/utils/picker/rangeChoice';
+import { createWeekGrid } from '@/utils/picker/weekRows';
+import { dayCount, isSameRange, singleDay } from '@/utils/ranges';
 
 import JumpPanel from './JumpPanel';
 import MonthBar from './MonthBar';
 import QuickChoices from './QuickChoices';
+import RangeNote from './RangeNote';
 import RangeSummary from './RangeSummary';
-import WeekdayLetters, { WEEKDAYS_HEIGHT } from './WeekdayLetters';
+import WeekdayLetters from './WeekdayLetters';
 import WeekList from './WeekList';
 
-type RangePickerProps = {
+export type RangePickerProps = {
   initialRange: DayRange | null;
+  isEditing: boolean;
+  isYearly: boolean;
+
+  /** A yearly plan's first year, where that is not the chosen date's. */
+  since: string | null;
+  fault?: string;
   planId: string;
   width: number;
-
-  /** The most that it can get. It fills whatever the form leaves. */
-  maxHeight: number;
   isShort: boolean;
   onChange: (range: DayRange | null) => void;
 };
 
-/** What the summary, the quick choices and the month's bar take above the weeks. */
-const HEAD_HEIGHT = 189;
+/** Below this width, the summary and the chips take smaller type. */
+const NARROW = 320;
 
 /** Start and end in one step: one calendar, always open, under a summary of the choice. */
 export default function RangePicker(props: RangePickerProps): ReactElement {
-  const { initialRange, planId, width, maxHeight, isShort, onChange } = props;
+  const { initialRange, isEditing, isYearly, since, fault, width, isShort } = props;
   const store = useStore();
   const { palette, firstWeekday, textScale, today } = useDisplay();
-  const lookup = useOtherPlans(planId);
-  const [choice, act] = useRangeChoice(initialRange, onChange);
+  const lookup = useOtherPlans(props.planId);
+
+  const monthButtonRef = useRef<View>(null);
 
   const [isJumping, setIsJumping] = useState(false);
 
@@ -56,8 +61,18 @@ export default function RangePicker(props: RangePickerProps): ReactElement {
     () => pickerMetrics(width, isShort, textScale),
     [width, isShort, textScale]
   );
-  const opening = initialRange ?? singleDay(store.get(dayInSightAtom));
-  const scroll = useWeekScroll(grid, metrics.rowHeight, maxHeight - HEAD_HEIGHT, opening);
+  const habit = isYearly ? 'yearly' : initialRange ? 'move' : 'restart';
+  const opensWithOneDay = !isEditing && initialRange !== null && dayCount(initialRange) === 1;
+  const [choice, act] = useRangeChoice(
+    { range: initialRange, awaits: opensWithOneDay ? 'secondDay' : undefined },
+    habit,
+    props.onChange
+  );
+  const { range } = choice;
+  const saved = isEditing && !isSameRange(range, initialRange) ? initialRange : null;
+  const opening = initialRange ?? singleDay(firstDayOf(store.get(monthInViewAtom)));
+  const scroll = useWeekScroll(grid, metrics.rowHeight, opening);
+  const chooseQuickly = useQuickChoice(lookup, choice, scroll, act);
 
   useBackAction(isJumping, closeJumpPanel);
 
@@ -71,17 +86,26 @@ export default function RangePicker(props: RangePickerProps): ReactElement {
     if (isJumping) closeJumpPanel();
   });
 
-  const handleQuickChoice = useSteadyHandler((kind: QuickChoice): void => {
-    const afterLast = choice.range && choice.foundBy === kind ? choice.range.end + 1 : today;
-    const from = Math.max(afterLast, firstDayOf(scroll.shownMonth));
-    const found = nextFree(busyOnly(lookup, store.get(yearlyLeaveDayFreeAtom)), from, kind);
-    act({ type: 'quick', kind, found });
+  const handleQuickChoice: typeof chooseQuickly = useSteadyHandler((kind) => {
     setIsJumping(false);
-    if (found) scroll.reveal(found);
+    chooseQuickly(kind);
   });
 
+  // The button that was tapped goes away, so the keyboard's focus needs a new place.
+  const handleSet = useSteadyHandler((chosen: DayRange | null): void => {
+    moveFocusTo(monthButtonRef.current);
+    act({ type: 'set', range: chosen });
+    if (chosen && chosen === saved) scroll.reveal(chosen);
+  });
+
+  function handleAsk(end: RangeEnd): void {
+    act({ type: 'ask', end });
+    setIsJumping(false);
+    if (range) scroll.reveal(singleDay(range[end]));
+  }
+
   function closeJumpPanel(): void {
-    focusByTestId('picker-jump');
+    moveFocusTo(monthButtonRef.current);
     setIsJumping(false);
   }
 
@@ -90,22 +114,47 @@ export default function RangePicker(props: RangePickerProps): ReactElement {
       className="flex-1 overflow-hidden rounded-group"
       style={{ backgroundColor: palette.group }}
     >
-      <RangeSummary choice={choice} lookup={lookup} width={width} onAction={act} />
-      <QuickChoices width={width} onChoose={handleQuickChoice} />
+      <RangeSummary
+        range={range}
+        nextEnd={endSetByTap(choice, habit)}
+        isNarrow={width < NARROW}
+        onAsk={handleAsk}
+      />
+      {/* On a short screen, the month panel needs their room. */}
+      {!(isJumping && isShort) && (
+        <>
+          <RangeNote
+            choice={choice}
+            lookup={lookup}
+            firstYear={isYearly ? firstYearOf({ since, range }, today) : undefined}
+            fault={fault}
+            saved={saved}
+            onSet={handleSet}
+          />
+          <QuickChoices
+            other={choice.other}
+            isNarrow={width < NARROW}
+            onSet={handleSet}
+            onChoose={handleQuickChoice}
+          />
+        </>
+      )}
       <MonthBar
+        buttonRef={monthButtonRef}
         month={scroll.shownMonth}
         isJumping={isJumping}
         onToggleJump={handleToggleJump}
         onMonth={handleMonth}
       />
-      <View className="flex-1" style={{ paddingTop: WEEKDAYS_HEIGHT }}>
-        <WeekdayLetters cellWidth={metrics.cellWidth} />
+      <View className="flex-1">
+        <WeekdayLetters />
         <WeekList
           grid={grid}
           metrics={metrics}
           scroll={scroll}
           lookup={lookup}
           choice={choice}
+          saved={saved}
           isCovered={isJumping}
           onAction={act}
         />

@@ -1,105 +1,89 @@
-import { memo, type ReactElement, useEffect, useState } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
-import { KIND_ICONS } from '@/lib/theme';
-import { focusByTestId } from '@/platform/focus';
-import type { OccurrenceLookup } from '@/utils/occurrences';
-import { overlapNote } from '@/utils/phrases';
-import type { ChoiceAction, RangeChoice } from '@/utils/rangeChoice';
+import type { DayRange } from '@/lib/types';
+import { yearOf } from '@/utils/days';
+import type { RangeEnd } from '@/utils/picker/rangeChoice';
 import { dayCount } from '@/utils/ranges';
 
 import Touchable from '../buttons/Touchable';
-import Glyph from '../text/Glyph';
 import Typography from '../text/Typography';
-import SummaryDates from './SummaryDates';
 
 type RangeSummaryProps = {
-  choice: RangeChoice;
-  lookup: OccurrenceLookup;
-  width: number;
-  onAction: (action: ChoiceAction) => void;
+  range: DayRange | null;
+
+  /** The date that the next tap on a day sets. */
+  nextEnd: RangeEnd;
+  isNarrow: boolean;
+  onAsk: (end: RangeEnd) => void;
 };
 
-// A browser has no call to announce with. On Android a live region would say it a second time.
-const LIVE = Platform.OS === 'web' ? 'polite' : undefined;
+/** Dates with more letters than these, as with a year, take a smaller type. */
+const MOST_LETTERS = { heading: 21, date: 27 };
 
-const NOTE_LINES = 2;
-const OPENED_NOTE_LINES = 6;
+/** The two dates, each a button that makes the next tap move it, and the day count. */
+export default function RangeSummary(props: RangeSummaryProps): ReactElement {
+  const { range, nextEnd, isNarrow, onAsk } = props;
+  const { palette, dates, today, t } = useDisplay();
 
-/** Its height is fixed, so that the calendar never moves between the first tap and the second. */
-function RangeSummary({ choice, lookup, width, onAction }: RangeSummaryProps): ReactElement {
-  const { palette, dates, textScale, t } = useDisplay();
-
-  const [openedNote, setOpenedNote] = useState<string>();
-
-  const { range, notice, openEnd, drag } = choice;
-  const overlapped = range && !notice ? lookup(range) : [];
-  const kind = overlapped[0]?.plan.kind;
-  const isAllFree = range !== null && !notice && !kind;
-  const note =
-    range && !notice ? overlapNote(t, range, overlapped) : t(`picker.${notice ?? 'hint'}`);
-  const noteScale = Math.min(textScale, 1.1);
-  const spoken = range
-    ? `${dates.range(range, { weekdays: true })}, ${t('days', { count: dayCount(range) })}. ${note}`
-    : note;
-
-  useEffect(() => {
-    if (!drag) AccessibilityInfo.announceForAccessibility(spoken);
-  }, [spoken, drag]);
-
-  function handleClear(): void {
-    focusByTestId('picker-jump');
-    onAction({ type: 'clear' });
+  if (!range) {
+    return (
+      <View testID="range-summary" className="h-11 justify-center px-3">
+        <Typography variant="heading">{t('picker.chooseDates')}</Typography>
+      </View>
+    );
   }
 
-  return (
-    <View aria-live={LIVE} aria-busy={drag !== undefined} className="px-3">
-      <View testID="range-summary" className="h-11 flex-row items-center">
-        {range ? (
-          <SummaryDates
-            range={range}
-            openEnd={openEnd}
-            width={width}
-            onOpenEnd={(end) => onAction({ type: 'openEnd', end })}
-          />
-        ) : (
-          <Typography variant="heading">{t('picker.chooseDates')}</Typography>
-        )}
-      </View>
-      <View className="-mt-1.5 flex-row items-center gap-1.5" style={{ minHeight: 40 * noteScale }}>
-        {kind && <Glyph name={KIND_ICONS[kind]} size={16} color={palette.kinds[kind].edge} />}
-        {isAllFree && <Glyph name="check" size={16} color={palette.free} />}
-        <Typography
-          testID="range-note"
-          variant={isAllFree ? 'control' : 'caption'}
-          color={isAllFree ? 'free' : 'second'}
-          maxScale={noteScale}
-          numberOfLines={openedNote === note ? OPENED_NOTE_LINES : NOTE_LINES}
-          className="flex-1"
-          onPress={
-            overlapped.length > 2
-              ? () => setOpenedNote(openedNote === note ? undefined : note)
-              : undefined
-          }
+  const isOneDay = range.start === range.end;
+  const style = { weekdays: true, impliedYear: yearOf(today) };
+  const texts = isOneDay
+    ? { start: dates.day(range.start, style), end: t('picker.addEnd') }
+    : dates.ends(range, style);
+  const letters = (texts.start.length + texts.end.length) * (isNarrow ? 1.25 : 1);
+  const variant =
+    letters <= MOST_LETTERS.heading ? 'heading' : letters <= MOST_LETTERS.date ? 'date' : 'small';
+
+  const dateButton = (end: RangeEnd): ReactElement => {
+    const isNext = end === nextEnd;
+    const isOffer = isOneDay && end === 'end';
+    return (
+      <Touchable
+        testID={`range-${end}`}
+        repeats
+        aria-label={t(`picker.${isNext ? 'next' : 'move'}.${end}`, {
+          date: dates.full(range[end])
+        })}
+        className="h-11 min-w-11 shrink justify-center"
+        onPress={() => onAsk(end)}
+      >
+        <View
+          className="min-h-8 justify-center rounded-[10px] px-1.5"
+          style={{ backgroundColor: isNext ? palette.accent : palette.group }}
         >
-          {note}
-        </Typography>
-        {range && (
-          <Touchable
-            testID="range-clear"
-            aria-label={t('picker.clearDates')}
-            className="-my-1 h-11 min-w-11 items-end justify-center"
-            onPress={handleClear}
+          <Typography
+            variant={isOffer && variant === 'heading' ? 'date' : variant}
+            color={isNext ? 'onAccent' : isOffer ? 'past' : 'accent'}
+            maxScale={1}
+            className="text-center"
           >
-            <Typography variant="control" color="accent" maxScale={noteScale}>
-              {t('picker.clear')}
-            </Typography>
-          </Touchable>
-        )}
-      </View>
+            {texts[end]}
+          </Typography>
+        </View>
+      </Touchable>
+    );
+  };
+
+  return (
+    <View testID="range-summary" className="h-11 flex-row items-center pl-1.5 pr-3">
+      {dateButton('start')}
+      <Typography aria-hidden variant={variant} color="accent" maxScale={1} className="px-0.5">
+        {isOneDay ? ' ' : '–'}
+      </Typography>
+      {dateButton('end')}
+      <Typography variant="control" maxScale={1} className="ml-auto pl-1">
+        {t('days', { count: dayCount(range) })}
+      </Typography>
     </View>
   );
 }
-
-export default memo(RangeSummary);

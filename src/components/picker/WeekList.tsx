@@ -2,17 +2,18 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { useDayFocus } from '@/hooks/useDayFocus';
-import { usePickerDrag } from '@/hooks/usePickerDrag';
+import { useDayFocus } from '@/hooks/picker/useDayFocus';
+import { usePickerDrag } from '@/hooks/picker/usePickerDrag';
+import type { ChoiceHandler } from '@/hooks/picker/useRangeChoice';
+import type { WeekScroll } from '@/hooks/picker/useWeekScroll';
 import { useSteadyHandler } from '@/hooks/useSteadyHandler';
-import type { WeekScroll } from '@/hooks/useWeekScroll';
-import type { Day } from '@/lib/types';
+import type { Day, DayRange } from '@/lib/types';
 import { firstDayOf } from '@/utils/days';
 import { sequence } from '@/utils/numbers';
 import type { OccurrenceLookup } from '@/utils/occurrences';
-import type { PickerMetrics } from '@/utils/pickerMetrics';
-import type { ChoiceAction, RangeChoice } from '@/utils/rangeChoice';
-import type { WeekGrid } from '@/utils/weekRows';
+import type { PickerMetrics } from '@/utils/picker/pickerMetrics';
+import type { RangeChoice } from '@/utils/picker/rangeChoice';
+import type { WeekGrid } from '@/utils/picker/weekRows';
 
 import HoldArea from '../views/HoldArea';
 import PickerWeek from './PickerWeek';
@@ -23,27 +24,27 @@ type WeekListProps = {
   scroll: WeekScroll;
   lookup: OccurrenceLookup;
   choice: RangeChoice;
+  saved: DayRange | null;
 
   /** The jump panel lies over it. */
   isCovered: boolean;
-  onAction: (action: ChoiceAction) => void;
+  onAction: ChoiceHandler;
 };
 
 /** The weeks from 1900 to 2100, of which only those near the screen are drawn. */
 export default function WeekList(props: WeekListProps): ReactElement {
-  const { grid, metrics, scroll, lookup, choice, isCovered, onAction } = props;
+  const { grid, metrics, scroll, lookup, choice, saved, isCovered, onAction } = props;
   const { range } = choice;
 
   // The handles stay where a drag found them, so that its gesture is not changed under it.
   const handles = (choice.drag?.before ?? choice).range;
   const drag = usePickerDrag({ grid, metrics, scroll, handles, onAction });
-  const { focusedDay, noteTap } = useDayFocus(drag.areaRef, scroll.keepInSight);
+  const [focus, handleFocus] = useDayFocus(drag.areaRef, scroll.keepInSight);
 
-  const handleTap = useSteadyHandler((day: Day): void => {
-    noteTap(day);
-    onAction({ type: 'tap', day });
-  });
+  const handleTap = useSteadyHandler((day: Day) => void onAction({ type: 'tap', day }));
 
+  // The focused day's row stays drawn, or the focus would be lost.
+  const focusedDay = focus?.day;
   const rows = sequence(scroll.firstDrawnRow, scroll.lastDrawnRow);
   const focusedRow = focusedDay === undefined ? rows[0] : grid.rowOf(focusedDay);
   const isFocusNear = rows.includes(focusedRow);
@@ -53,7 +54,11 @@ export default function WeekList(props: WeekListProps): ReactElement {
   const tabStop = (isFocusNear ? focusedDay : undefined) ?? firstDay;
   const tabRow = isCovered ? null : grid.rowOf(tabStop);
   const nameRow = grid.nameRowOf(scroll.shownMonth);
-  const [firstChosenRow, lastChosenRow] = range ? [range.start, range.end].map(grid.rowOf) : [];
+
+  /** A range is given only to the rows that it touches, so that no other is drawn again. */
+  function ifOnRow(days: DayRange | null, row: number): DayRange | undefined {
+    return days && grid.rowOf(days.start) <= row && row <= grid.rowOf(days.end) ? days : undefined;
+  }
 
   return (
     <HoldArea drag={drag} aria-hidden={isCovered} className="flex-1" onLayout={scroll.handleLayout}>
@@ -67,10 +72,13 @@ export default function WeekList(props: WeekListProps): ReactElement {
                 grid={grid}
                 metrics={metrics}
                 lookup={lookup}
-                range={range && firstChosenRow <= row && row <= lastChosenRow ? range : undefined}
+                range={ifOnRow(range, row)}
+                saved={ifOnRow(saved, row)}
                 tabStop={row === tabRow ? tabStop : undefined}
+                takesFocus={row === tabRow && isFocusNear && focus?.isByKey === true}
                 hidesName={row === nameRow}
                 onTap={handleTap}
+                onFocus={handleFocus}
               />
             ))}
           </View>

@@ -1,38 +1,30 @@
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
-import { FONTS } from '@/lib/theme';
-import { SATURDAY } from '@/utils/days';
-import { sequence } from '@/utils/numbers';
+import { SATURDAY, weekdaysFrom } from '@/utils/days';
 
-import TileText from '../tiles/TileText';
+import Typography from '../text/Typography';
 
-export const WEEKDAYS_HEIGHT = 20;
+function WeekdayLetters(): ReactElement {
+  const { dates, firstWeekday } = useDisplay();
 
-function WeekdayLetters({ cellWidth }: { cellWidth: number }): ReactElement[] {
-  const { palette, dates, firstWeekday, textScale } = useDisplay();
-
-  return sequence(0, 6).map((column) => {
-    const weekday = (firstWeekday + column) % 7;
-    return (
-      <TileText
-        key={column}
-        testID="picker-weekday"
-        style={{
-          left: column * cellWidth,
-          top: 0,
-          width: cellWidth,
-          fontFamily: FONTS.bold,
-          fontSize: 12 * Math.min(textScale, 1.2),
-          lineHeight: WEEKDAYS_HEIGHT - 4,
-          textAlign: 'center',
-          color: weekday >= SATURDAY ? palette.past : palette.text
-        }}
-      >
-        {dates.weekdayLetters[weekday]}
-      </TileText>
-    );
-  });
+  return (
+    <View aria-hidden className="h-5 flex-row">
+      {weekdaysFrom(firstWeekday, 7).map((weekday) => (
+        <Typography
+          key={weekday}
+          testID="picker-weekday"
+          variant="small"
+          color={weekday >= SATURDAY ? 'past' : 'text'}
+          maxScale={1.15}
+          style={{ flex: 1, textAlign: 'center' }}
+        >
+          {dates.weekdayLetters[weekday]}
+        </Typography>
+      ))}
+    </View>
+  );
 }
 
 export default memo(WeekdayLetters);

@@ -8,9 +8,11 @@ import { useRoutes } from '@/hooks/useRoutes';
 import type { Day, PlanOccurrence } from '@/lib/types';
 import { yearOf } from '@/utils/days';
 import { dayCount, singleDay } from '@/utils/ranges';
+import { shownTitle } from '@/utils/titles';
 
 import Touchable from '../buttons/Touchable';
 import Sheet from '../sheets/Sheet';
+import SheetSubtitle from '../sheets/SheetSubtitle';
 import Typography from '../text/Typography';
 import KindBadge from './KindBadge';
 
@@ -33,7 +35,7 @@ export default function DayPlansSheet({ day }: { day: Day }): ReactElement {
       >
         <KindBadge kind={item.plan.kind} size={36} />
         <View className="flex-1">
-          <Typography variant="strong">{item.plan.title}</Typography>
+          <Typography variant="strong">{shownTitle(item.plan.title)}</Typography>
           <Typography variant="small" color="second">
             {dates.range(item, { impliedYear: yearOf(day) }).toUpperCase()}
           </Typography>
@@ -50,7 +52,7 @@ export default function DayPlansSheet({ day }: { day: Day }): ReactElement {
       testID="day-plans"
       closeTestID="back"
       title={dates.range(singleDay(day), { weekdays: true })}
-      subtitle={t('plans', { count: occurrences.length })}
+      subtitle={<SheetSubtitle>{t('plans', { count: occurrences.length })}</SheetSubtitle>}
       contentHeight={occurrences.length * ROW_HEIGHT + 16}
     >
       <FlatList data={occurrences} initialNumToRender={16} renderItem={renderRow} />

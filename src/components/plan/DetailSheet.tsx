@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useDeletePlan } from '@/hooks/useDeletePlan';
+import { useDeletePlan } from '@/hooks/plan/useDeletePlan';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useRoutes } from '@/hooks/useRoutes';
 import type { PlanOccurrence } from '@/lib/types';
 import { fromIso, yearOf } from '@/utils/days';
 import { countdown } from '@/utils/phrases';
 import { dayCount } from '@/utils/ranges';
+import { shownTitle } from '@/utils/titles';
 
 import WideButton from '../buttons/WideButton';
 import Sheet from '../sheets/Sheet';
@@ -39,7 +40,7 @@ export default function DetailSheet({ occurrence }: { occurrence: PlanOccurrence
         <View className="flex-row items-center gap-3 pb-4 pt-1">
           <KindBadge kind={plan.kind} size={52} />
           <Typography role="heading" variant="title" className="flex-1">
-            {plan.title}
+            {shownTitle(plan.title)}
           </Typography>
         </View>
         <Group>
@@ -49,6 +50,7 @@ export default function DetailSheet({ occurrence }: { occurrence: PlanOccurrence
             value={countdown(t, occurrence, today)}
           />
           <Row text={plan.repeatsYearly ? t('plan.since', { year: since }) : t('plan.once')} />
+          {plan.leavesDaysFree && <Row text={t('plan.leavesFree')} />}
         </Group>
       </ScrollView>
       <View className="flex-row gap-2 pb-4 pt-2">
@@ -62,7 +64,7 @@ export default function DetailSheet({ occurrence }: { occurrence: PlanOccurrence
           testID="detail-edit"
           look="primary"
           text={t('plan.edit')}
-          onPress={() => routes.replace('PlanEditor', { plan })}
+          onPress={() => routes.replace('PlanEditor', { opened: occurrence })}
         />
       </View>
     </Sheet>

@@ -1,32 +1,48 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import type { DraftControl } from '@/hooks/plan/usePlanForm';
 import { useDisplay } from '@/hooks/useDisplay';
-import type { DraftControl } from '@/hooks/usePlanForm';
 import { isYearlyKind } from '@/utils/occurrences';
 
+import RoundButton from '../buttons/RoundButton';
 import SwitchRow from '../buttons/SwitchRow';
-import Touchable from '../buttons/Touchable';
-import Typography from '../text/Typography';
+import SinceField from './SinceField';
 
-type FormFooterProps = { control: DraftControl; onDelete?: () => void };
+type FormFooterProps = { control: DraftControl; onDone: () => void; onDelete?: () => void };
 
-/** The yearly switch stands below the calendar, so that choosing a kind moves no day. */
-export default function FormFooter({ control, onDelete }: FormFooterProps): ReactElement {
+/** One row for every kind, so that choosing a kind moves no day. */
+export default function FormFooter({ control, onDone, onDelete }: FormFooterProps): ReactElement {
   const kind = useWatch({ control, name: 'kind' });
+  const { field: leavesDaysFree } = useController({ control, name: 'leavesDaysFree' });
   const { t } = useDisplay();
 
   return (
-    <View className="min-h-2 flex-row items-center gap-6 px-3">
+    <View className="h-12 flex-row items-center gap-2">
       {onDelete && (
-        <Touchable testID="plan-delete" className="h-11 justify-center" onPress={onDelete}>
-          <Typography variant="strong" color="danger" maxScale={1.2}>
-            {t('plan.delete')}
-          </Typography>
-        </Touchable>
+        <RoundButton
+          testID="plan-delete"
+          icon="trash-can-outline"
+          look="danger"
+          label={t('plan.delete')}
+          onPress={onDelete}
+        />
       )}
-      {isYearlyKind(kind) && <SwitchRow testID="plan-repeats" text={t('plan.repeats')} isOn />}
+      {isYearlyKind(kind) ? (
+        <>
+          <SwitchRow key="repeats" testID="plan-repeats" text={t('plan.repeats')} isOn />
+          <SinceField control={control} onDone={onDone} />
+        </>
+      ) : (
+        <SwitchRow
+          testID="leaves-free-switch"
+          text={t('plan.leavesFree')}
+          hint={t('plan.leavesFreeHint')}
+          isOn={leavesDaysFree.value}
+          onChange={leavesDaysFree.onChange}
+        />
+      )}
     </View>
   );
 }

@@ -1,41 +1,25 @@
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
+import type { DraftControl } from '@/hooks/plan/usePlanForm';
 import { useDisplay } from '@/hooks/useDisplay';
-import type { DraftControl } from '@/hooks/usePlanForm';
+import { useSideScroll } from '@/hooks/useSideScroll';
 import { KINDS } from '@/lib/constants';
 import { KIND_ICONS } from '@/lib/theme';
 import type { Kind } from '@/lib/types';
-import { clamp } from '@/utils/numbers';
-import { textWidth } from '@/utils/textFit';
 
 import Chip from '../buttons/Chip';
+import SideScroll from '../views/SideScroll';
 
-type KindFieldProps = { control: DraftControl; width: number; isOneRow: boolean };
+type KindFieldProps = { control: DraftControl; isOneRow: boolean };
 
 const TWO_ROWS = [KINDS.slice(0, 4), KINDS.slice(4)];
 
-// What four chips' icons and paddings take of a row, and the size of their type.
-const SPACING = 168;
-const TYPE_SIZE = 14;
-
-/** How much of the chip before the chosen one stays in sight. */
-const PEEK = 120;
-
-export default function KindField({ control, width, isOneRow }: KindFieldProps): ReactElement {
+export default function KindField({ control, isOneRow }: KindFieldProps): ReactElement {
   const { field } = useController({ control, name: 'kind' });
   const { palette, t } = useDisplay();
-
-  const scrollRef = useRef<ScrollView>(null);
-  const openingKind = useRef(field.value).current;
-
-  const firstRowText = TWO_ROWS[0].map((kind) => t(`kind.${kind}`)).join('');
-  const fittingScale = clamp((width - SPACING) / textWidth(firstRowText, TYPE_SIZE), 0.84, 2);
-
-  function handleOpeningChipLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    scrollRef.current?.scrollTo({ x: Math.max(layout.x - PEEK, 0), animated: false });
-  }
+  const scroll = useSideScroll();
 
   function chip(kind: Kind): ReactElement {
     const { fill, ink, edge } = palette.kinds[kind];
@@ -49,33 +33,29 @@ export default function KindField({ control, width, isOneRow }: KindFieldProps):
         aria-checked={isChosen}
         text={t(`kind.${kind}`)}
         icon={KIND_ICONS[kind]}
-        maxScale={isOneRow ? undefined : fittingScale}
+        variant={isOneRow ? 'control' : 'compact'}
+        maxScale={isOneRow ? undefined : 1}
         colors={
           isChosen
             ? { fill, ink }
             : { fill: palette.group, ink: palette.text, border: edge, icon: edge }
         }
-        onLayout={isOneRow && kind === openingKind ? handleOpeningChipLayout : undefined}
+        style={{ flexGrow: 1 }}
+        onLayout={({ nativeEvent: { layout } }) => isChosen && scroll.openAt(layout.x)}
         onPress={() => field.onChange(kind)}
       />
     );
   }
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="-mx-4 shrink-0 grow-0"
-    >
-      <View role="radiogroup" aria-label={t('plan.kind')} className="px-4 py-0.5">
+    <SideScroll scroll={scroll} color={palette.sheet} moreLabel={t('plan.moreKinds')}>
+      <View role="radiogroup" aria-label={t('plan.kind')} className="grow px-4 py-0.5">
         {(isOneRow ? [KINDS] : TWO_ROWS).map((kinds, row) => (
           <View key={row} className="flex-row gap-1">
             {kinds.map(chip)}
           </View>
         ))}
       </View>
-    </ScrollView>
+    </SideScroll>
   );
 }

@@ -4,27 +4,29 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mayAddPlanAtom } from '@/atoms/entitlement';
 import type { Question } from '@/atoms/messages';
+import { usePlanForm } from '@/hooks/plan/usePlanForm';
 import { useDisplay } from '@/hooks/useDisplay';
-import { usePlanForm } from '@/hooks/usePlanForm';
-import { COLUMN_WIDTH } from '@/lib/constants';
+import { COLUMN_WIDTH, MARGIN } from '@/lib/constants';
 import type { Routes } from '@/lib/routes';
+import { CAN_FOCUS_ON_MOUNT } from '@/platform/focus';
 import { useScreenSize } from '@/platform/screenSize';
 
 import RoundButton from '../buttons/RoundButton';
-import RangePicker from '../picker/RangePicker';
 import Sheet from '../sheets/Sheet';
-import FormError from './FormError';
+import DatesField from './DatesField';
 import FormFooter from './FormFooter';
+import HeaderNote from './HeaderNote';
 import KindField from './KindField';
 import TitleField from './TitleField';
 
+/** On a tablet, the sheet stops here. */
 const TALLEST_CONTENT = 860;
 
-/** On a lower screen than this, the form tightens to leave five weeks in sight. */
+/** On a lower screen than this, the form tightens to leave more weeks in sight. */
 const SHORT_SCREEN = 740;
 
 export default function PlanSheet(params: Routes['PlanEditor']): ReactElement {
-  const { plan, range } = params;
+  const { opened, range } = params;
   const screen = useScreenSize();
   const insets = useSafeAreaInsets();
   const { textScale, t } = useDisplay();
@@ -33,14 +35,12 @@ export default function PlanSheet(params: Routes['PlanEditor']): ReactElement {
   const mayAddPlan = useAtomValue(mayAddPlanAtom);
 
   // Saving the fifth plan must not flash the notice as the sheet slides away.
-  const [openedLocked] = useState(!plan && !mayAddPlan);
+  const [openedLocked] = useState(!opened && !mayAddPlan);
+  const [canFocus, setCanFocus] = useState(CAN_FOCUS_ON_MOUNT);
 
-  const width = Math.min(screen.width, COLUMN_WIDTH) - 32;
-  const height = screen.height - insets.top - insets.bottom;
-  const isShort = height < SHORT_SCREEN;
-  const isOneRow = isShort || textScale > 1.15;
+  const { control } = form;
+  const isShort = screen.height - insets.top - insets.bottom < SHORT_SCREEN;
   const startsWithTitle = range !== undefined;
-  const abovePicker = isOneRow ? 170 : 235;
 
   function questionBeforeLeaving(): Question | null {
     if (!form.hasUnsavedChanges()) return null;
@@ -56,8 +56,13 @@ export default function PlanSheet(params: Routes['PlanEditor']): ReactElement {
     <Sheet
       testID="plan-sheet"
       closeTestID="plan-close"
-      title={t(plan ? 'plan.editing' : 'plan.new')}
-      subtitle={openedLocked && !mayAddPlan ? t('plan.limitAhead') : undefined}
+      title={t(opened ? 'plan.editing' : 'plan.new')}
+      subtitle={
+        <HeaderNote
+          control={control}
+          notice={openedLocked && !mayAddPlan ? t('plan.limitAhead') : undefined}
+        />
+      }
       action={
         <RoundButton
           testID="plan-save"
@@ -68,21 +73,31 @@ export default function PlanSheet(params: Routes['PlanEditor']): ReactElement {
         />
       }
       contentHeight={TALLEST_CONTENT}
-      takesFocus={!startsWithTitle}
+      leavesFocus={startsWithTitle}
       questionBeforeLeaving={questionBeforeLeaving}
+      onRisen={() => setCanFocus(true)}
     >
-      <TitleField control={form.control} height={isShort ? 44 : 50} takesFocus={startsWithTitle} />
-      <FormError control={form.control} />
-      <KindField control={form.control} width={width} isOneRow={isOneRow} />
-      <RangePicker
+      <TitleField
+        control={control}
+        isShort={isShort}
+        takesFocus={startsWithTitle && canFocus}
+        onDone={form.handleDone}
+      />
+      <KindField control={control} isOneRow={isShort || textScale > 1.15} />
+      <DatesField
+        control={control}
         initialRange={form.initial.range}
+        isEditing={opened !== undefined}
         planId={form.planId}
-        width={width}
-        maxHeight={Math.min(height - abovePicker, TALLEST_CONTENT)}
+        width={Math.min(screen.width, COLUMN_WIDTH) - MARGIN * 2}
         isShort={isShort}
         onChange={form.handleRange}
       />
-      <FormFooter control={form.control} onDelete={plan && form.handleDelete} />
+      <FormFooter
+        control={control}
+        onDone={form.handleDone}
+        onDelete={opened && form.handleDelete}
+      />
     </Sheet>
   );
 }

@@ -1,51 +1,54 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { TextInput, View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
+import type { DraftControl } from '@/hooks/plan/usePlanForm';
 import { useDisplay } from '@/hooks/useDisplay';
-import type { DraftControl } from '@/hooks/usePlanForm';
-import { FONTS, KIND_ICONS } from '@/lib/theme';
+import { KIND_ICONS } from '@/lib/theme';
 import { focusInput } from '@/platform/focus';
 
 import Glyph from '../text/Glyph';
+import TextField from '../text/TextField';
 
-type TitleFieldProps = { control: DraftControl; height: number; takesFocus: boolean };
+type TitleFieldProps = {
+  control: DraftControl;
+  isShort: boolean;
+  takesFocus: boolean;
+  onDone: () => void;
+};
 
-export default function TitleField({ control, height, takesFocus }: TitleFieldProps): ReactElement {
-  const { field } = useController({ control, name: 'title' });
+export default function TitleField(props: TitleFieldProps): ReactElement {
+  const { control, isShort, takesFocus, onDone } = props;
+  const { field, fieldState } = useController({ control, name: 'title' });
   const kind = useWatch({ control, name: 'kind' });
-  const { palette, theme, textScale, t } = useDisplay();
+  const { palette, t } = useDisplay();
 
   const inputRef = useRef<TextInput>(null);
 
+  const register = field.ref;
+
+  // The form puts the cursor here when the name stops Save.
+  useEffect(() => register({ focus: () => focusInput(inputRef.current) }), [register]);
+
   useEffect(() => {
-    if (takesFocus && inputRef.current) focusInput(inputRef.current);
+    if (takesFocus) focusInput(inputRef.current);
   }, [takesFocus]);
 
   return (
-    <View className="justify-center" style={{ height }}>
+    <View className={`justify-center ${isShort ? 'h-11' : 'h-[50px]'}`}>
       {/* It has no maxLength, which counts half emoji and would cut a pasted title silently. */}
-      <TextInput
+      <TextField
         ref={inputRef}
         testID="plan-title"
         aria-label={t('plan.title')}
         placeholder={t('plan.title')}
-        placeholderTextColor={palette.past}
-        selectionColor={palette.accent}
-        keyboardAppearance={theme}
-        allowFontScaling={false}
-        autoComplete="off"
-        enterKeyHint="done"
+        isWrong={fieldState.invalid}
+        submitBehavior="submit"
+        blurOnSubmit={false}
         value={field.value}
-        className="flex-1 rounded-group py-0 pl-12 pr-4"
-        style={{
-          fontFamily: FONTS.medium,
-          fontSize: 17 * textScale,
-          color: palette.text,
-          backgroundColor: palette.group,
-          outlineColor: palette.accent
-        }}
+        className="flex-1 pl-12 pr-4"
         onChangeText={field.onChange}
+        onSubmitEditing={onDone}
       />
       <View className="absolute left-4" style={{ pointerEvents: 'none' }}>
         <Glyph name={KIND_ICONS[kind]} size={22} color={palette.kinds[kind].edge} />

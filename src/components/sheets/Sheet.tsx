@@ -5,9 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Question } from '@/atoms/messages';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useGuardedPress } from '@/hooks/useGuardedPress';
+import { useKeyboardCover } from '@/hooks/useKeyboardCover';
 import { SHEET_SLIDE_MS, useSheetDismissal } from '@/hooks/useSheetDismissal';
 import { STOPS_TOUCHES } from '@/lib/theme';
-import { focusByTestId, keepTabWithin } from '@/platform/focus';
+import { keepTabWithin } from '@/platform/focus';
 import { useScreenSize } from '@/platform/screenSize';
 import { clamp } from '@/utils/numbers';
 
@@ -24,8 +25,8 @@ type SheetProps = SheetHeading & {
 
   /** The height of its content at the usual text size. It takes less where the screen is short. */
   contentHeight: number;
-  takesFocus?: boolean;
   questionBeforeLeaving?: () => Question | null;
+  onRisen?: () => void;
   children: ReactNode;
 };
 
@@ -33,17 +34,11 @@ const SLIDE = { duration: SHEET_SLIDE_MS };
 
 /** A bottom sheet that is the whole of a transparent route. */
 export default function Sheet(props: SheetProps): ReactElement {
-  const {
-    testID,
-    contentHeight,
-    takesFocus = true,
-    questionBeforeLeaving,
-    children,
-    ...heading
-  } = props;
+  const { testID, contentHeight, onRisen, questionBeforeLeaving, children, ...heading } = props;
   const screen = useScreenSize();
   const insets = useSafeAreaInsets();
   const { palette, textScale, reducesMotion } = useDisplay();
+  const covered = useKeyboardCover();
   const { sheetRef, dismiss } = useSheetDismissal(questionBeforeLeaving);
 
   const handleTapOutside = useGuardedPress(dismiss);
@@ -54,10 +49,6 @@ export default function Sheet(props: SheetProps): ReactElement {
   const wanted = SHEET_HEADER_HEIGHT + contentHeight * textScale + insets.bottom;
   const height = Math.min(wanted, screen.height - topGap);
   const snapPoints = useMemo(() => [height], [height]);
-
-  useEffect(() => {
-    if (takesFocus) focusByTestId(heading.closeTestID);
-  }, [takesFocus, heading.closeTestID]);
 
   useEffect(() => (areaRef.current ? keepTabWithin(areaRef.current) : undefined), []);
 
@@ -86,11 +77,12 @@ export default function Sheet(props: SheetProps): ReactElement {
           handleComponent={SheetHeader}
           backdropComponent={SheetScrim}
           color={palette.sheet}
+          onChange={(index) => index === 0 && onRisen?.()}
           onClose={dismiss}
         >
           <View
             className="px-4"
-            style={{ height: height - SHEET_HEADER_HEIGHT, paddingBottom: insets.bottom }}
+            style={{ height: height - SHEET_HEADER_HEIGHT, paddingBottom: covered }}
           >
             {children}
           </View>

@@ -1,20 +1,33 @@
-import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useRef
+} from 'react';
 import { View } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
+import { TOUCH_SIZE } from '@/lib/constants';
+import { moveFocusTo } from '@/platform/focus';
 
 import RoundButton from '../buttons/RoundButton';
 import Typography from '../text/Typography';
 
-export const SHEET_HEADER_HEIGHT = 58;
+const PADDING = 8;
+export const SHEET_HEADER_HEIGHT = TOUCH_SIZE + PADDING * 2;
 
 export type SheetHeading = {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   closeTestID: string;
 
   /** A round button for the right-hand corner. */
   action?: ReactNode;
+
+  /** The sheet's content takes the focus, and Close does not. */
+  leavesFocus?: boolean;
 };
 
 // Bottom-sheet makes its handle from a component and passes it none of our props.
@@ -22,33 +35,36 @@ export const SheetHeadingContext = createContext<SheetHeading & { onClose: () =>
 
 /** The sheet's handle. Only this drags it, so that scrolling inside never pulls it shut. */
 export default function SheetHeader(): ReactElement {
-  const { title, subtitle, closeTestID, action, onClose } = useContext(SheetHeadingContext);
+  const { title, subtitle, closeTestID, action, leavesFocus, onClose } =
+    useContext(SheetHeadingContext);
   const { t } = useDisplay();
 
+  const closeRef = useRef<View>(null);
+
+  useEffect(() => {
+    if (!leavesFocus) moveFocusTo(closeRef.current);
+  }, [leavesFocus]);
+
   return (
-    <View className="flex-row items-center gap-2 px-4 pt-1" style={{ height: SHEET_HEADER_HEIGHT }}>
-      <RoundButton testID={closeTestID} icon="close" label={t('close')} onPress={onClose} />
+    <View className="flex-row items-center gap-2 px-4" style={{ height: SHEET_HEADER_HEIGHT }}>
+      <RoundButton
+        ref={closeRef}
+        testID={closeTestID}
+        icon="close"
+        label={t('close')}
+        onPress={onClose}
+      />
       <View className="flex-1">
         <Typography
           role="heading"
           variant="heading"
-          maxScale={subtitle ? 1 : 1.15}
+          maxScale={1}
           numberOfLines={2}
           className="text-center"
         >
           {title}
         </Typography>
-        {subtitle && (
-          <Typography
-            testID="sheet-subtitle"
-            variant="small"
-            color="second"
-            maxScale={1}
-            className="text-center"
-          >
-            {subtitle}
-          </Typography>
-        )}
+        {subtitle}
       </View>
       <View className="w-11">{action}</View>
     </View>

@@ -13,7 +13,9 @@ const VARIANTS = {
   strong: { fontSize: 16, fontFamily: FONTS.bold },
   control: { fontSize: 14, fontFamily: FONTS.bold },
   caption: { fontSize: 14, fontFamily: FONTS.medium },
-  small: { fontSize: 12, fontFamily: FONTS.bold }
+  compact: { fontSize: 13, fontFamily: FONTS.bold },
+  small: { fontSize: 12, fontFamily: FONTS.bold },
+  fine: { fontSize: 12, fontFamily: FONTS.medium }
 };
 
 type TypographyProps = TextProps & {

@@ -15,7 +15,7 @@ export default function DisplayProvider({ children }: { children: ReactNode }): 
   const reducesMotion = useReducedMotion();
 
   const { appearance } = useAtomValue(settingsAtom);
-  const { today, textScale, firstWeekday } = useAtomValue(deviceAtom);
+  const { today, textScale, firstWeekday, region } = useAtomValue(deviceAtom);
   const language = useAtomValue(languageAtom);
 
   const theme = appearance === 'system' ? systemTheme : appearance;
@@ -28,9 +28,9 @@ export default function DisplayProvider({ children }: { children: ReactNode }): 
       today,
       firstWeekday,
       t: createTranslator(language),
-      dates: createDateWording(language)
+      dates: createDateWording(language, region)
     }),
-    [theme, textScale, reducesMotion, today, firstWeekday, language]
+    [theme, textScale, reducesMotion, today, firstWeekday, language, region]
   );
 
   return <DisplayContext value={display}>{children}</DisplayContext>;

@@ -4,11 +4,11 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import type { DayRange, Point } from '@/lib/types';
 import { edgePush, edgeSpeed } from '@/utils/edgeScroll';
 import { clamp } from '@/utils/numbers';
-import type { PickerMetrics } from '@/utils/pickerMetrics';
-import type { ChoiceAction } from '@/utils/rangeChoice';
-import type { WeekGrid } from '@/utils/weekRows';
+import type { PickerMetrics } from '@/utils/picker/pickerMetrics';
+import type { WeekGrid } from '@/utils/picker/weekRows';
 
-import { type RangeDrag, useRangeDrag } from './useRangeDrag';
+import { type DragArea, type RangeDrag, useRangeDrag } from '../useRangeDrag';
+import type { ChoiceHandler } from './useRangeChoice';
 import type { WeekScroll } from './useWeekScroll';
 
 type PickerDragOptions = {
@@ -18,7 +18,7 @@ type PickerDragOptions = {
 
   /** The range whose ends can be dragged at once, without a hold. */
   handles: DayRange | null;
-  onAction: (action: ChoiceAction) => void;
+  onAction: ChoiceHandler;
 };
 
 // Under half a row, so that a finger can rest on the first or last row in sight.
@@ -36,21 +36,18 @@ export function usePickerDrag(
   const { cellWidth, rowHeight } = metrics;
   const { offset, height } = scroll;
 
-  const drag = useRangeDrag('picker-drag', {
+  const area: DragArea = {
     dayAt: ({ x, y }) =>
       grid.dayAt(
         Math.floor((clamp(y, 0, height - 1) + offset.current) / rowHeight),
         Math.floor(x / cellWidth)
       ),
-    onStart: (day) => onAction({ type: 'dragStart', day }),
-    onDay: (day) => onAction({ type: 'dragTo', day }),
-    onFrame: (finger, origin, elapsedMs) =>
-      scroll.nudge(
-        edgeSpeed(edgePush(finger.y, origin.y, height, EDGE_ZONE)) * TOP_POINTS_PER_MS * elapsedMs
-      ),
-    onCommit: () => onAction({ type: 'dragEnd' }),
-    onCancel: () => onAction({ type: 'dragCancel' })
-  });
+    edge: {
+      pushAt: (finger, origin) => edgePush(finger.y, origin.y, height, EDGE_ZONE),
+      onPush: (push, elapsedMs) => scroll.nudge(edgeSpeed(push) * TOP_POINTS_PER_MS * elapsedMs)
+    }
+  };
+  const drag = useRangeDrag('picker-drag', area, onAction);
 
   const { drive } = drag;
   const handlePans = useMemo(() => {

@@ -1,7 +1,7 @@
 import type { Day, DayRange, Month } from '@/lib/types';
 
-import { ALL_DAYS, FIRST_MONTH, firstDayOf, LAST_MONTH, monthOf, monthRange } from './days';
-import { clamp } from './numbers';
+import { ALL_DAYS, FIRST_MONTH, firstDayOf, LAST_MONTH, monthOf, monthRange } from '../days';
+import { clamp } from '../numbers';
 
 // The picker is one column of weeks in which each new month steps down a row. A day's row is
 // therefore its week's number plus its month's, so that 1941 costs the same to find as today.

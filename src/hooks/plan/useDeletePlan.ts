@@ -3,8 +3,9 @@ import { useSetAtom } from 'jotai';
 import { confirmAtom } from '@/atoms/messages';
 import { changePlansAtom } from '@/atoms/plans';
 import type { Plan } from '@/lib/types';
+import { shownTitle } from '@/utils/titles';
 
-import { useDisplay } from './useDisplay';
+import { useDisplay } from '../useDisplay';
 
 /** Gives a function that asks, deletes, and resolves with whether the plan is gone. */
 export function useDeletePlan(): (plan: Plan) => Promise<boolean> {
@@ -14,7 +15,7 @@ export function useDeletePlan(): (plan: Plan) => Promise<boolean> {
 
   return async (plan) => {
     const isSure = await confirm({
-      title: t('plan.deleteTitle', { title: plan.title }),
+      title: t('plan.deleteTitle', { title: shownTitle(plan.title) }),
       body: t(plan.repeatsYearly ? 'plan.deleteYearly' : 'plan.deleteOnce'),
       yes: t('plan.delete'),
       no: t('cancel')

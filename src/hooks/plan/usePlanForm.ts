@@ -6,17 +6,26 @@ import { Keyboard } from 'react-native';
 import uuid from 'react-native-uuid';
 
 import { mayAddPlanAtom } from '@/atoms/entitlement';
+import { plansAtom } from '@/atoms/plans';
 import { savePlanAtom } from '@/atoms/savePlan';
 import type { Routes } from '@/lib/routes';
 import type { DayRange } from '@/lib/types';
-import { storedRange } from '@/utils/occurrences';
-import { type Draft, draftSchema, planFromDraft, type ValidDraft } from '@/utils/planSchema';
-import { isSameRange } from '@/utils/ranges';
+import {
+  type Draft,
+  draftOf,
+  draftSchemaFor,
+  isSameDraft,
+  newDraft,
+  planFromDraft,
+  sinceAfter,
+  type ValidDraft
+} from '@/utils/draft';
 
+import { useDisplay } from '../useDisplay';
+import { useRoutes } from '../useRoutes';
+import { useSingleRun } from '../useSingleRun';
+import { useSteadyHandler } from '../useSteadyHandler';
 import { useDeletePlan } from './useDeletePlan';
-import { useLatest } from './useLatest';
-import { useRoutes } from './useRoutes';
-import { useSingleRun } from './useSingleRun';
 
 export type DraftControl = Control<Draft, unknown, ValidDraft>;
 
@@ -27,37 +36,46 @@ type PlanForm = {
   handleRange: (range: DayRange | null) => void;
   hasUnsavedChanges: () => boolean;
   handleSave: () => void;
+
+  /** The keyboard's Done. */
+  handleDone: () => void;
   handleDelete: () => void;
 };
 
-export function usePlanForm({ plan, range }: Routes['PlanEditor']): PlanForm {
+export function usePlanForm({ opened, range }: Routes['PlanEditor']): PlanForm {
   const routes = useRoutes();
   const store = useStore();
+  const { today } = useDisplay();
   const deletePlan = useDeletePlan();
   const runOnce = useSingleRun();
   const isFinished = useRef(false);
   const waitsForUnlock = useRef(false);
 
   // The id is made with the draft, so saving it twice stores one plan.
-  const [identity] = useState(() => plan ?? { id: uuid.v4(), createdAt: Date.now() });
-  const [initial] = useState<Draft>(() =>
-    plan
-      ? { title: plan.title, kind: plan.kind, range: storedRange(plan) }
-      : { title: '', kind: 'trip', range: range ?? null }
+  const [identity] = useState(() => opened?.plan ?? { id: uuid.v4(), createdAt: Date.now() });
+  const [initial] = useState(() =>
+    opened ? draftOf(opened) : newDraft(store.get(plansAtom), range ?? null)
   );
-  const { control, getFieldState, getValues, handleSubmit, setValue } = useForm({
+  const { control, getFieldState, getValues, handleSubmit, setValue } = useForm<
+    Draft,
+    unknown,
+    ValidDraft
+  >({
     defaultValues: initial,
-    resolver: zodResolver(draftSchema)
+    resolver: (...args) => zodResolver(draftSchemaFor(today, opened))(...args)
   });
 
-  const latestSave = useLatest(handleSave);
+  const handleSave = useSteadyHandler((): void => {
+    if (!isFinished.current) runOnce(handleSubmit(save));
+  });
+
   useEffect(
     () =>
       routes.addListener('focus', () => {
-        if (waitsForUnlock.current && store.get(mayAddPlanAtom)) latestSave.current();
+        if (waitsForUnlock.current && store.get(mayAddPlanAtom)) handleSave();
         waitsForUnlock.current = false;
       }),
-    [routes, store, latestSave]
+    [routes, store, handleSave]
   );
 
   function finish(): void {
@@ -68,7 +86,8 @@ export function usePlanForm({ plan, range }: Routes['PlanEditor']): PlanForm {
   async function save(draft: ValidDraft): Promise<void> {
     // It would cover a toast or the Paywall.
     Keyboard.dismiss();
-    const outcome = await store.set(savePlanAtom, planFromDraft(draft, identity, Date.now()));
+    const plan = planFromDraft(draft, identity, Date.now(), opened);
+    const outcome = await store.set(savePlanAtom, plan);
     if (outcome === 'saved') finish();
     if (outcome !== 'locked') return;
     waitsForUnlock.current = true;
@@ -76,24 +95,13 @@ export function usePlanForm({ plan, range }: Routes['PlanEditor']): PlanForm {
   }
 
   function handleRange(chosen: DayRange | null): void {
+    const since = sinceAfter(getValues(), chosen, initial, today);
     setValue('range', chosen, { shouldValidate: getFieldState('range').invalid });
-  }
-
-  function handleSave(): void {
-    if (!isFinished.current) runOnce(handleSubmit(save));
+    setValue('since', since, { shouldValidate: getFieldState('since').invalid });
   }
 
   async function handleDelete(): Promise<void> {
-    if (plan && (await deletePlan(plan))) finish();
-  }
-
-  function hasUnsavedChanges(): boolean {
-    const draft = getValues();
-    const isAsOpened =
-      draft.title.trim() === initial.title &&
-      draft.kind === initial.kind &&
-      isSameRange(draft.range, initial.range);
-    return !isFinished.current && !isAsOpened;
+    if (opened && (await deletePlan(opened.plan))) finish();
   }
 
   return {
@@ -101,8 +109,9 @@ export function usePlanForm({ plan, range }: Routes['PlanEditor']): PlanForm {
     planId: identity.id,
     initial,
     handleRange,
-    hasUnsavedChanges,
+    hasUnsavedChanges: () => !isFinished.current && !isSameDraft(getValues(), initial, today),
     handleSave,
+    handleDone: () => (getValues('range') ? handleSave() : Keyboard.dismiss()),
     handleDelete
   };
 }

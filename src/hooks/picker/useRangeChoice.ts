@@ -1,0 +1,38 @@
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { DayRange } from '@/lib/types';
+import {
+  type ChoiceAction,
+  nextChoice,
+  type RangeChoice,
+  type TapHabit
+} from '@/utils/picker/rangeChoice';
+
+import { useSteadyHandler } from '../useSteadyHandler';
+
+export type ChoiceHandler = (action: ChoiceAction) => RangeChoice;
+
+/** Holds the picker's choice, and reports its range after each step that is not part of a drag. */
+export function useRangeChoice(
+  initial: RangeChoice,
+  habit: TapHabit,
+  onChange: (range: DayRange | null) => void
+): [RangeChoice, ChoiceHandler] {
+  const [choice, setChoice] = useState(initial);
+
+  // A drag can act twice before the state has caught up.
+  const latest = useRef(choice);
+
+  const act = useSteadyHandler((action: ChoiceAction): RangeChoice => {
+    latest.current = nextChoice(latest.current, action, habit);
+    setChoice(latest.current);
+    if (!latest.current.drag) {
+      Keyboard.dismiss();
+      onChange(latest.current.range);
+    }
+    return latest.current;
+  });
+
+  return [choice, act];
+}
