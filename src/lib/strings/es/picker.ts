@@ -1,0 +1,32 @@
+import type { picker as english } from '../en/picker';
+
+export const picker: typeof english = {
+  'picker.start': 'Inicio',
+  'picker.end': 'Fin',
+  'picker.addEnd': '+ fin',
+  'picker.only': 'Inicio y fin',
+  'picker.inRange': 'Dentro del periodo',
+  'picker.chooseDates': 'Elige las fechas',
+  'picker.hint': 'Toca el primer día y el último, o mantén y arrastra.',
+  'picker.move.start': 'Inicio: %{date}. Cambiar',
+  'picker.move.end': 'Fin: %{date}. Cambiar',
+  'picker.next.start': 'Inicio: %{date}. Cambiará al día que toques',
+  'picker.next.end': 'Fin: %{date}. Cambiará al día que toques',
+  'picker.tap.start': 'Toca el nuevo primer día',
+  'picker.tap.end': 'Toca el último día',
+  'picker.other.start': 'Desde el %{date}',
+  'picker.other.end': 'Hasta el %{date}',
+  'picker.restore': 'Volver a las fechas guardadas: %{dates}',
+  'picker.clear': 'Borrar',
+  'picker.clearDates': 'Borrar las fechas',
+  'picker.tooLong': 'Un plan dura 366 días como máximo, así que empiezas de nuevo.',
+  'picker.nextWeekend': 'Próximo finde libre',
+  'picker.nextWeek': 'Próxima semana libre',
+  'picker.noWeekend': 'No hay ningún finde libre en los próximos dos años.',
+  'picker.noWeek': 'No hay ninguna semana libre en los próximos dos años.',
+  'picker.jump': '%{month}. Ir a otro mes o año',
+  'picker.otherYear': '%{year}. Elegir otro año',
+  'picker.previousMonth': 'Mes anterior',
+  'picker.nextMonth': 'Mes siguiente',
+  'picker.decade': '%{year}'
+};

@@ -1,0 +1,38 @@
+import type { plan as english } from '../en/plan';
+
+export const plan: typeof english = {
+  'plan.new': 'Nuevo plan',
+  'plan.editing': 'Editar plan',
+  'plan.title': 'Nombre del plan',
+  'plan.kind': 'Tipo',
+  'plan.moreKinds': 'Más tipos',
+  'plan.save': 'Guardar',
+  'plan.edit': 'Editar',
+  'plan.delete': 'Eliminar',
+  'plan.repeats': 'Se repite cada año',
+  'plan.since': 'Cada año desde %{year}',
+  'plan.sinceLabel': 'Desde',
+  'plan.firstYear': 'Desde qué año',
+  'plan.leavesFree': 'Deja sus días libres',
+  'plan.leavesFreeHint': 'Vacaciones escolares, un quizá',
+  'plan.once': 'No se repite',
+  'plan.limitAhead': '5 gratis usados: falta desbloquear',
+  'plan.discardTitle': '¿Descartar los cambios?',
+  'plan.discardBody': 'Todavía no se han guardado.',
+  'plan.discard': 'Descartar',
+  'plan.keepEditing': 'Seguir editando',
+  'plan.deleteTitle': '¿Eliminar «%{title}»?',
+  'plan.deleteOnce': 'No se puede deshacer.',
+  'plan.deleteYearly': 'Se quitará de todos los años y no se puede deshacer.',
+  'countdown.ahead': { one: 'mañana', other: 'en %{count} días' },
+  'countdown.today': 'hoy',
+  'countdown.ongoing': 'en curso',
+  'countdown.ago': { one: 'ayer', other: 'hace %{count} días' },
+
+  'form.titleBlank': 'Ponle un nombre a tu plan.',
+  'form.titleLong': 'El nombre admite hasta 60 caracteres.',
+  'form.noDates': 'Elige las fechas: toca un día del calendario.',
+  'form.sinceNotYear': 'Escribe un año de cuatro cifras, a partir de 1900.',
+  'form.sinceLate': 'El primer año no puede ser posterior a la fecha elegida.',
+  'form.sinceNoLeapDay': 'Ese año no tuvo 29 de febrero.'
+};

@@ -1,0 +1,70 @@
+import type { settings as english } from '../en/settings';
+
+export const settings: typeof english = {
+  'storage.readFailed': 'No se pudieron leer tus planes.',
+  'storage.readFailedDetail': 'Los datos se conservan. Puedes importar una copia desde el menú.',
+  'storage.writeFailed': 'No se pudo guardar. No ha cambiado nada.',
+  'storage.writeFailedDetail': 'Puede que no quede espacio. Libera un poco y vuelve a intentarlo.',
+  'storage.overLimit': 'La app admite hasta 20 000 planes y 10 MB.',
+  'storage.copyFailed': 'Se guardó, pero falló la copia interna. Exporta una copia de seguridad.',
+
+  'settings.title': 'Ajustes',
+  'settings.appearance': 'Apariencia',
+  'settings.language': 'Idioma',
+  'settings.plans': 'Planes',
+  'settings.purchase': 'Compra',
+  'settings.freeCount': '%{count} de 5 gratis',
+  'settings.export': 'Exportar copia',
+  'settings.import': 'Importar copia',
+  'settings.restore': 'Restaurar compras',
+  'settings.rate': 'Valorar la app',
+  'settings.privacy': 'Sin cuenta, anuncios ni servidores. Tus planes se quedan en este teléfono.',
+  'settings.storeMode': 'Tienda local (desarrollo)',
+  'choice.system': 'Sistema',
+  'choice.light': 'Claro',
+  'choice.dark': 'Oscuro',
+  'choice.en': 'English',
+  'choice.es': 'Español',
+  'choice.normal': 'Normal',
+  'choice.unreachable': 'Sin conexión',
+  'choice.refuse': 'Rechazar',
+
+  'backup.exportFailed': 'No se pudo exportar la copia.',
+  'backup.openFailed': 'No se pudo abrir el archivo.',
+  'backup.invalid': 'Este archivo no es una copia de seguridad válida.',
+  'import.found': {
+    one: 'Este archivo tiene 1 plan.',
+    other: 'Este archivo tiene %{count} planes.'
+  },
+  'import.merge': 'Combinar',
+  'import.mergeHint': 'Conserva tus planes y añade los que te faltan.',
+  'import.replace': 'Reemplazar todo',
+  'import.replaceHint': 'Quita tus planes y deja solo los del archivo.',
+  'import.replaceTitle': {
+    one: '¿Reemplazar tu único plan por %{incoming} del archivo?',
+    other: '¿Reemplazar tus %{count} planes por %{incoming} del archivo?'
+  },
+  'import.replaced': { one: 'Se importó 1 plan.', other: 'Se importaron %{count} planes.' },
+  'import.merged': 'Añadidos: %{added}. Omitidos: %{skipped}.',
+  'fault.tooLarge': 'Ocupa más de 10 MB.',
+  'fault.tooManyPlans': 'Tiene más de 20 000 planes.',
+  'fault.notJson': 'Está vacío o incompleto, o no es JSON válido en UTF-8.',
+  'fault.body': 'Su «version» no es un número entero, o su «plans» no es una lista.',
+  'fault.format': 'No es una copia de Yearly Planner.',
+  'fault.newerVersion': 'Procede de una versión más reciente. Actualiza la app primero.',
+  'fault.plan': 'El plan %{number}',
+  'fault.namedPlan': 'El plan %{number} (%{title})',
+  'fault.field': '%{plan} no tiene un «%{field}» válido.',
+  'fault.titleBlank': '%{plan} no tiene nombre.',
+  'fault.titleLong': '%{plan} tiene un nombre de más de 60 caracteres.',
+  'fault.date': '%{plan} necesita fechas reales de 1900 a 2100, con la forma AAAA-MM-DD.',
+  'fault.endsBeforeStart': '%{plan} termina antes de empezar.',
+  'fault.tooLong': '%{plan} dura más de 366 días.',
+  'fault.repeat': '%{plan} tiene una repetición anual que no corresponde a su tipo.',
+  'fault.repeatedId': '%{plan} tiene el mismo id que un plan anterior.',
+
+  'crash.title': 'Algo salió mal',
+  'crash.body':
+    'Tus planes siguen guardados. Exporta una copia por si acaso y vuelve a intentarlo.',
+  'crash.retry': 'Reintentar'
+};
