@@ -20,8 +20,11 @@ const CANCELLED = 'ERR_PRINT_INCOMPLETE';
 async function makePdf(poster: Poster): Promise<string> {
   const { width, height } = poster;
   const margins = { left: 0, top: 0, right: 0, bottom: 0 };
-  return (await Print.printToFileAsync({ html: printableHtml(poster), width, height, margins }))
-    .uri;
+  const html = printableHtml(poster);
+
+  // Without `textZoom`, Android enlarges the page's text by the system's text size.
+  const { uri } = await Print.printToFileAsync({ html, width, height, margins, textZoom: 100 });
+  return uri;
 }
 
 export const posterOutput: PosterOutput = {

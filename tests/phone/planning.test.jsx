@@ -1,7 +1,7 @@
 import { act, fireEvent } from '@testing-library/react-native';
-import { selectionAsync } from 'expo-haptics';
+import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { getCalendars } from 'expo-localization';
-import { AccessibilityInfo, BackHandler, StyleSheet } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -27,7 +27,9 @@ test('hold and drag makes a plan, with a haptic at the start and at the new day'
   await launch();
   expect(has('empty-hint')).toBe(true);
   await drag('create-drag', onJanuary(12), onJanuary(8));
-  expect(selectionAsync).toHaveBeenCalledTimes(2);
+  expect([selectionAsync.mock.calls, performAndroidHapticsAsync.mock.calls]).toEqual(
+    Platform.select({ ios: [[[], []], []], android: [[], [['clock-tick'], ['clock-tick']]] })
+  );
 
   fireEvent.changeText(get('plan-title'), ' Lisbon ');
   await press('plan-save');

@@ -56,7 +56,8 @@ test.each([
   expect(options).toMatchObject({
     width,
     height,
-    margins: { left: 0, top: 0, right: 0, bottom: 0 }
+    margins: { left: 0, top: 0, right: 0, bottom: 0 },
+    textZoom: 100
   });
   expect(options.html).toContain('&lt;b&gt;R&amp;D&lt;/b&gt; "ñ" 🎸');
   expect(options.html).not.toMatch(/(src|href)=|url\((?!data:)/);

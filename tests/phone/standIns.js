@@ -8,7 +8,11 @@ jest.mock(
 jest.mock('expo-file-system', () => require('./memoryFiles'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
-jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-haptics', () => ({
+  AndroidHaptics: jest.requireActual('expo-haptics').AndroidHaptics,
+  performAndroidHapticsAsync: jest.fn(async () => undefined),
+  selectionAsync: jest.fn(async () => undefined)
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(), printAsync: jest.fn() }));
