@@ -1,6 +1,7 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import { type ReactElement, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { useBackAction } from '@/hooks/useBackAction';
 import { useDisplay } from '@/hooks/useDisplay';
@@ -19,6 +20,11 @@ const Stack = createStackNavigator<Routes>();
 
 // Without `flex`, a browser scrolls the page in place of the lists.
 const PAGE: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
+
+// With no animation the stack hides the page below, and iOS then drops its native views, and the
+// gestures on them. A fade keeps them, and the swipe back. A browser has no animation to reduce.
+const CALM_PAGE: StackNavigationOptions =
+  Platform.OS === 'web' ? PAGE : { ...PAGE, animation: 'fade', gestureDirection: 'horizontal' };
 
 // A sheet brings its own motion and swipe.
 const SHEET: StackNavigationOptions = {
@@ -41,7 +47,7 @@ export default function Navigator(): ReactElement {
       documentTitle={{ enabled: false }}
       onStateChange={() => setCanGoBack(container.canGoBack())}
     >
-      <Stack.Navigator screenOptions={reducesMotion ? { ...PAGE, animation: 'none' } : PAGE}>
+      <Stack.Navigator screenOptions={reducesMotion ? CALM_PAGE : PAGE}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="ImportConfirm" component={ImportConfirmScreen} />
