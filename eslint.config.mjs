@@ -5,6 +5,8 @@ import simpleImportSort from 'eslint-plugin-simple-import-sort';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
+import workletCalls from './scripts/worklet-calls.js';
+
 // A folder imports only from those after it.
 const LAYERS = ['components', 'hooks', 'atoms', 'services', 'storage', 'platform', 'utils', 'lib'];
 const FOLDERS = ['./app', ...LAYERS.map((layer) => `./src/${layer}`)];
@@ -41,7 +43,11 @@ export default tseslint.config(
   {
     files: ['**/*.{ts,tsx}'],
     extends: [tseslint.configs.recommended],
-    plugins: { import: importPlugin, 'react-hooks': reactHooks },
+    plugins: {
+      import: importPlugin,
+      'react-hooks': reactHooks,
+      local: { rules: { 'worklet-calls': workletCalls } }
+    },
     settings: {
       ...importPlugin.flatConfigs.typescript.settings,
       'import/resolver': { typescript: true }
@@ -52,6 +58,7 @@ export default tseslint.config(
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-duplicates': 'error',
       'import/no-restricted-paths': ['error', { zones }],
+      'local/worklet-calls': 'error',
       'no-restricted-properties': [
         'error',
         ...NOT_IN_HERMES.map((property) => ({ property, message: 'Hermes lacks it.' }))
