@@ -12,7 +12,8 @@ const SOURCE_PACKAGES = [
   '@?expo',
   'nativewind',
   'moti',
-  '@gorhom'
+  '@gorhom',
+  'yoga-layout'
 ];
 
 function phone(platform) {
@@ -21,7 +22,9 @@ function phone(platform) {
     ...shared,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/tests/phone/*.test.jsx'],
+
+    // One project for both, as each project compiles React Native afresh.
+    testMatch: ['<rootDir>/tests/{phone,layout}/*.test.jsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/phone/standIns.js'],

@@ -20,6 +20,13 @@ jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
 jest.mock('@/platform/appConfig', () => ({ readDownloadUrl: () => 'https://example.com/app' }));
 
+// Each read of a React Native export calls `require`, which is slow in jest. Once is enough.
+const reactNative = require('react-native');
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  let value;
+  if (get) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
+}
+
 // Moti and the stack navigator touch deprecated exports as they load.
 const { warn } = console;
 console.warn = (text, ...rest) =>
@@ -30,7 +37,7 @@ beforeEach(() => {
   const { accountStore, appStore } = require('@/platform/keyValue');
 
   jest.clearAllMocks();
-  jest.spyOn(require('react-native').PixelRatio, 'getFontScale').mockReturnValue(1);
+  jest.spyOn(reactNative.PixelRatio, 'getFontScale').mockReturnValue(1);
   jest.useFakeTimers({ now: new Date('2027-01-06T10:00:00Z') });
   getLocales.mockReturnValue([{ languageCode: 'en', regionCode: 'GB' }]);
   getCalendars.mockReturnValue([{ timeZone: 'Europe/Madrid', firstWeekday: 2 }]);
