@@ -10,7 +10,6 @@ import subsetFont from 'subset-font';
 const require = createRequire(import.meta.url);
 const VENDOR = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const OUTPUT = new URL('../src/lib/generated/', import.meta.url);
-const END_OF_LATIN = 0x180;
 
 const names = require('../src/lib/iconNames.json');
 const allCodes = require(`${VENDOR}/glyphmaps/MaterialCommunityIcons.json`);
@@ -24,9 +23,11 @@ const byName = (valueOf) => Object.fromEntries(names.map((name) => [name, valueO
 const camelCase = (name) => name.replace(/-(.)/g, (_, letter) => letter.toUpperCase());
 const iconCodes = byName((name) => allCodes[name]);
 const iconPaths = byName((name) => allPaths[camelCase(`mdi-${name}`)]);
-const letterWidths = Array.from(
-  { length: END_OF_LATIN },
-  (_, code) => barFont.glyphForCodePoint(code).advanceWidth / barFont.unitsPerEm
+const letterWidths = Object.fromEntries(
+  barFont.characterSet.map((code) => [
+    code,
+    barFont.glyphForCodePoint(code).advanceWidth / barFont.unitsPerEm
+  ])
 );
 const glyphs = String.fromCodePoint(...Object.values(iconCodes));
 

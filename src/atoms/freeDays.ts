@@ -1,6 +1,8 @@
 import { atom } from 'jotai';
 
-import { busyOnly, countedDays, findFree, type FreeFilter, freeRule } from '@/utils/freeDays';
+import type { Day } from '@/lib/types';
+import { busyOnly, type FreeFilter, freeRule } from '@/utils/freeDays';
+import { createStretchLookup } from '@/utils/stretches';
 
 import { todayAtom } from './device';
 import { lookupAtom } from './plans';
@@ -12,21 +14,20 @@ export const freeFilterAtom = atom<FreeFilter>('any');
 
 export const freeRuleAtom = atom((get) => freeRule(get(yearlyLeaveDayFreeAtom)));
 
-const busyLookupAtom = atom((get) => busyOnly(get(lookupAtom), get(freeRuleAtom)));
-
-const countedDaysAtom = atom((get) => countedDays(get(yearAtom), get(todayAtom)));
-
-/** Every free stretch of the viewed year. */
-export const stretchesAtom = atom((get) =>
-  findFree(get(busyLookupAtom), get(countedDaysAtom), 'any')
+export const stretchLookupAtom = atom((get) =>
+  createStretchLookup(busyOnly(get(lookupAtom), get(freeRuleAtom)), get(todayAtom))
 );
 
-/** Those that the filter lets through. */
-export const freeMatchesAtom = atom((get) =>
-  findFree(get(busyLookupAtom), get(countedDaysAtom), get(freeFilterAtom))
-);
+/** The filter whose matches are lit, or null while free days are switched off. */
+export const litFilterAtom = atom((get) => (get(showsFreeDaysAtom) ? get(freeFilterAtom) : null));
 
-/** The stretches to light up, or null while free days are switched off. */
-export const litStretchesAtom = atom((get) =>
-  get(showsFreeDaysAtom) ? get(freeMatchesAtom) : null
-);
+/** The first day of the row that was last tapped in the list. */
+export const chosenStartAtom = atom<Day | null>(null);
+
+/** That row's stretch, for as long as it is lit. */
+export const chosenStretchAtom = atom((get) => {
+  const [filter, chosenStart] = [get(litFilterAtom), get(chosenStartAtom)];
+  if (filter === null || chosenStart === null) return null;
+  const lit = get(stretchLookupAtom)(get(yearAtom), filter);
+  return lit.find(({ start }) => start === chosenStart) ?? null;
+});

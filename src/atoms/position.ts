@@ -40,18 +40,19 @@ export const monthInViewAtom = atom((get): Month => {
   return get(yearAtom) === yearOf(today) ? monthOf(today) : get(yearAtom) * 12;
 });
 
-/** The latest days that the Day list was asked to scroll to. */
-export const revealedAtom = atom<DayRange | null>(null);
+/** The latest move that was no scroll. With `keepsPlace`, the day stands where the last one did. */
+export const jumpAtom = atom<DayRange & { keepsPlace?: boolean }>(ALL_DAYS);
 
 export const revealAtom = atom(null, (_, set, { start, end }: DayRange): void => {
   const day = clamp(start, ALL_DAYS.start, ALL_DAYS.end);
   set(dayInSightAtom, day);
-  set(revealedAtom, { start: day, end });
+  set(jumpAtom, { start: day, end });
 });
 
 export const stepYearAtom = atom(null, (get, set, step: number): void => {
-  const year = clamp(get(yearAtom) + step, FIRST_YEAR, LAST_YEAR);
-  set(dayInSightAtom, sameDateIn(year, get(dayInSightAtom)));
+  const day = sameDateIn(clamp(get(yearAtom) + step, FIRST_YEAR, LAST_YEAR), get(dayInSightAtom));
+  set(dayInSightAtom, day);
+  set(jumpAtom, { ...singleDay(day), keepsPlace: true });
 });
 
 export const goToTodayAtom = atom(null, (get, set): void => {

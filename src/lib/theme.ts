@@ -41,11 +41,26 @@ type KindColors = {
 
   /** Lies behind the days of a plan that leaves them free. */
   wash: string;
+
+  /** A bar while free days are lit. It is opaque, as the parts of a widened bar overlap. */
+  dim: string;
 };
 
-function kindColors(fill: string, ink = BLACK, edge = fill): KindColors {
-  return { fill, ink, edge, wash: `${fill}26` };
+const DIM_SHARE = 0.36;
+
+function kindsOn(ground: string): (fill: string, ink?: string, edge?: string) => KindColors {
+  const channel = (color: string, at: number): number => parseInt(color.slice(at, at + 2), 16);
+  return (fill, ink = BLACK, edge = fill) => {
+    const dim = [1, 3, 5]
+      .map((at) => channel(fill, at) * DIM_SHARE + channel(ground, at) * (1 - DIM_SHARE))
+      .map((value) => Math.round(value).toString(16).padStart(2, '0'));
+    return { fill, ink, edge, wash: `${fill}26`, dim: `#${dim.join('')}` };
+  };
 }
+
+const DARK_GROUP = '#1C1C1E';
+const lightKind = kindsOn(WHITE);
+const darkKind = kindsOn(DARK_GROUP);
 
 const lightColors = {
   page: '#E5E5EA',
@@ -54,8 +69,8 @@ const lightColors = {
   group: WHITE,
   weekend: '#F2F2F7',
 
-  /** Turns `group` into `weekend`, and `text` into `second`. */
-  weekendVeil: '#D9D9E857',
+  /** Crosses all of Year, over the page and the months alike. */
+  weekendBand: '#50507819',
   hairline: '#D1D1D6',
   track: '#D1D1D6',
   thumb: WHITE,
@@ -68,7 +83,10 @@ const lightColors = {
   onAccent: WHITE,
   free: '#1B7535',
   freeTint: '#D5F3DD',
-  freeVeil: '#1B75350C',
+
+  /** Lights free days, and lets a weekend or a season show through. */
+  freeWash: '#22C55E45',
+  onFreeWash: '#0E4A20',
 
   danger: '#C01C28',
   scrim: '#00000066'
@@ -81,22 +99,22 @@ export const PALETTES: Record<Theme, Palette> = {
   light: {
     ...lightColors,
     kinds: {
-      trip: kindColors('#5856D6', WHITE),
-      getaway: kindColors('#32ADE6', BLACK, '#1585BA'),
-      concert: kindColors('#9A3FCB', WHITE),
-      birthday: kindColors('#FF9500', BLACK, '#C77200'),
-      anniversary: kindColors('#D92D3A', WHITE),
-      family: kindColors('#8A6A44', WHITE),
-      friends: kindColors('#FFCC00', BLACK, '#A88600')
+      trip: lightKind('#5856D6', WHITE),
+      getaway: lightKind('#32ADE6', BLACK, '#1585BA'),
+      concert: lightKind('#9A3FCB', WHITE),
+      birthday: lightKind('#FF9500', BLACK, '#C77200'),
+      anniversary: lightKind('#D92D3A', WHITE),
+      family: lightKind('#8A6A44', WHITE),
+      friends: lightKind('#FFCC00', BLACK, '#A88600')
     }
   },
   dark: {
     page: BLACK,
     sheet: '#0E0E10',
     paper: BLACK,
-    group: '#1C1C1E',
+    group: DARK_GROUP,
     weekend: '#2C2C2E',
-    weekendVeil: '#5050524F',
+    weekendBand: '#FFFFFF14',
     hairline: '#38383A',
     track: '#1C1C1E',
     thumb: '#48484A',
@@ -109,18 +127,19 @@ export const PALETTES: Record<Theme, Palette> = {
     onAccent: BLACK,
     free: '#30D158',
     freeTint: '#12391E',
-    freeVeil: '#30D1581A',
+    freeWash: '#1FA84540',
+    onFreeWash: '#9BF5B5',
 
     danger: '#FF6961',
     scrim: '#000000AA',
     kinds: {
-      trip: kindColors('#8E8CFF'),
-      getaway: kindColors('#64D2FF'),
-      concert: kindColors('#D58BFA'),
-      birthday: kindColors('#FF9F0A'),
-      anniversary: kindColors('#FF6961'),
-      family: kindColors('#C4A47C'),
-      friends: kindColors('#FFD60A')
+      trip: darkKind('#8E8CFF'),
+      getaway: darkKind('#64D2FF'),
+      concert: darkKind('#D58BFA'),
+      birthday: darkKind('#FF9F0A'),
+      anniversary: darkKind('#FF6961'),
+      family: darkKind('#C4A47C'),
+      friends: darkKind('#FFD60A')
     }
   }
 };

@@ -1,21 +1,12 @@
-import type { Day, DayRange, Month, Plan, PlanOccurrence } from '@/lib/types';
+import type { Day, DayRange, Plan, PlanOccurrence } from '@/lib/types';
 
-import { monthRange, weekendsWithin, yearRange } from './days';
+import { weekendsWithin, yearRange } from './days';
 import type { OccurrenceLookup } from './occurrences';
-import { covers, dayCount, gapsBetween, intersection, totalDays } from './ranges';
+import { covers, dayCount, gapsBetween, totalDays } from './ranges';
 
 export const FREE_FILTERS = ['any', 'weekends', '7', '14'] as const;
 
 export type FreeFilter = (typeof FREE_FILTERS)[number];
-
-/** The part of a stretch that lies in one month. */
-export type StretchPart = DayRange & {
-  stretch: DayRange;
-
-  /** Its longest run without a bar, for the label. A birthday's bar can lie on a free day. */
-  room: DayRange | undefined;
-  hasMostRoom: boolean;
-};
 
 /** Whether a plan makes its days busy. Every count, list, note and search asks this. */
 export type FreeRule = (plan: Plan) => boolean;
@@ -57,35 +48,4 @@ export function findFree(busy: OccurrenceLookup, bounds: DayRange, filter: FreeF
 export function requestedPart(match: DayRange, filter: FreeFilter): DayRange {
   if (filter === 'any' || filter === 'weekends') return match;
   return { start: match.start, end: match.start + Number(filter) - 1 };
-}
-
-function longest<Item>(
-  items: Item[],
-  rangeOf: (item: Item) => DayRange | undefined
-): Item | undefined {
-  const lengths = items.map(rangeOf).map((range) => (range ? dayCount(range) : 0));
-  return items[lengths.indexOf(Math.max(...lengths))];
-}
-
-/** Cuts stretches at the ends of `months`, and gives each month its parts. */
-export function partsByMonth(
-  stretches: DayRange[],
-  months: Month[],
-  lookup: OccurrenceLookup
-): StretchPart[][] {
-  const monthDays = months.map(monthRange);
-  const byMonth = months.map((): StretchPart[] => []);
-  for (const stretch of stretches) {
-    const parts = monthDays.flatMap((days, index) => {
-      const cut = intersection(stretch, days);
-      if (!cut) return [];
-      const room = longest(gapsBetween(lookup(cut), cut), (run) => run);
-      const part = { ...cut, stretch, room, hasMostRoom: false };
-      byMonth[index].push(part);
-      return part;
-    });
-    const roomiest = longest(parts, (part) => part.room);
-    if (roomiest) roomiest.hasMostRoom = true;
-  }
-  return byMonth;
 }

@@ -6,7 +6,7 @@ import { runsOf } from './ranges';
 export type LanePiece = DayRange & { occurrence: PlanOccurrence; lane: number };
 
 /** Plans joined by overlaps, which share the width equally. */
-export type LaneGroup = {
+export type LaneGroup = DayRange & {
   pieces: LanePiece[];
   laneCount: number;
 
@@ -20,48 +20,55 @@ const NO_LANE = -1;
 function groupsOf(occurrences: PlanOccurrence[], bounds: DayRange): LaneGroup[] {
   const groups: LaneGroup[] = [];
   let laneEnds: Day[] = [];
-  let groupEnd = -Infinity;
+  let lane = 0;
+  let lastStart = -Infinity;
   for (const occurrence of occurrences) {
     const start = Math.max(occurrence.start, bounds.start);
     const end = Math.min(occurrence.end, bounds.end);
-    if (start > groupEnd) {
-      groups.push({ pieces: [], laneCount: 0, hidden: new Map() });
+    if (groups.length === 0 || start > groups[groups.length - 1].end) {
+      groups.push({ start, end, pieces: [], laneCount: 0, hidden: new Map() });
       laneEnds = [];
     }
-    let lane = 0;
+
+    // No lane comes free within one day, so the search starts afresh only once a day.
+    if (start > lastStart) lane = 0;
     while (lane < laneEnds.length && laneEnds[lane] >= start) lane++;
     laneEnds[lane] = end;
-    groupEnd = Math.max(groupEnd, end);
+    lastStart = start;
 
     const group = groups[groups.length - 1];
     group.pieces.push({ occurrence, lane, start, end });
+    group.end = Math.max(group.end, end);
     group.laneCount = laneEnds.length;
   }
   return groups;
 }
 
 /** Moves overflowed plans into the gaps of the visible lanes, so a busy day never looks free. */
-function foldOverflow(group: LaneGroup, bounds: DayRange, laneCount: number): LaneGroup {
+function foldOverflow(group: LaneGroup, laneCount: number): LaneGroup {
   const pieces = group.pieces.filter((piece) => piece.lane < laneCount);
-  const hidden = new Map<Day, number>();
-  const takenLanes = new Uint8Array(bounds.end - bounds.start + 1);
-  const isFree = (day: Day, lane: number): boolean =>
-    (takenLanes[day - bounds.start] & (1 << lane)) === 0;
+  const rows = Array.from({ length: group.end - group.start + 1 }, () => ({
+    isTaken: new Uint8Array(laneCount),
+    plans: 0
+  }));
 
-  for (const { start, end, lane } of pieces) {
-    for (let day = start; day <= end; day++) takenLanes[day - bounds.start] |= 1 << lane;
+  function take(day: Day, lane: number): void {
+    const row = rows[day - group.start];
+    if (lane !== NO_LANE) row.isTaken[lane] = 1;
+    row.plans++;
   }
+
+  for (const { start, end, lane } of pieces)
+    for (let day = start; day <= end; day++) take(day, lane);
 
   for (const overflowed of group.pieces) {
     if (overflowed.lane < laneCount) continue;
     let lane = NO_LANE;
     const runs = runsOf(overflowed, (day) => {
-      if (lane === NO_LANE || !isFree(day, lane)) {
-        lane = NO_LANE;
-        for (let next = laneCount - 1; next >= 0; next--) if (isFree(day, next)) lane = next;
-      }
-      if (lane === NO_LANE) hidden.set(day, (hidden.get(day) ?? 0) + 1);
-      else takenLanes[day - bounds.start] |= 1 << lane;
+      const { isTaken, plans } = rows[day - group.start];
+      if (plans >= laneCount) lane = NO_LANE;
+      else if (lane === NO_LANE || isTaken[lane]) lane = isTaken.indexOf(0);
+      take(day, lane);
       return lane;
     });
     for (const { start, end, value } of runs) {
@@ -69,8 +76,12 @@ function foldOverflow(group: LaneGroup, bounds: DayRange, laneCount: number): La
     }
   }
 
+  const hidden = new Map<Day, number>();
+  rows.forEach(({ plans }, row) => {
+    if (plans > laneCount) hidden.set(group.start + row, plans - laneCount);
+  });
   pieces.sort((one, other) => one.start - other.start || one.lane - other.lane);
-  return { pieces, laneCount, hidden };
+  return { ...group, pieces, laneCount, hidden };
 }
 
 /** Lays out the occurrences that touch `bounds`, which must come in the lookup's order. */
@@ -80,6 +91,6 @@ export function assignLanes(
   maxLanes: number
 ): LaneGroup[] {
   return groupsOf(occurrences, bounds).map((group) =>
-    group.laneCount > maxLanes ? foldOverflow(group, bounds, maxLanes) : group
+    group.laneCount > maxLanes ? foldOverflow(group, maxLanes) : group
   );
 }

@@ -68,7 +68,7 @@ test('the preview has the year, the signature, each plan and the title as typed'
   await openShare(app);
   await expect(app.get('poster-preview')).toContainText('2027Yearly Planner');
   await expect(app.get('poster-preview')).toContainText(TITLE);
-  await expect(app.get('poster-preview').locator('path[fill="#FFCC00"]')).toHaveCount(3);
+  await expect(app.get('poster-preview').getByText('End', { exact: true })).toHaveCount(3);
   await app.tap('share-year-next');
   await expect(app.get('poster-preview')).toContainText('2028Yearly Planner');
 });

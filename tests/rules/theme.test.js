@@ -14,6 +14,14 @@ function contrast(...colors) {
   return lighter / darker;
 }
 
+function over(ground, veil) {
+  const [alpha] = channels(veil).slice(3);
+  return channels(ground)
+    .map((value, at) => Math.round(value + ((channels(veil)[at] - value) * alpha) / 255))
+    .map((value) => value.toString(16).padStart(2, '0'))
+    .join('');
+}
+
 const TEXT_ON = {
   page: ['text', 'second', 'danger'],
   group: ['text', 'second', 'past', 'accent', 'free', 'danger'],
@@ -35,14 +43,19 @@ describe.each(Object.entries(PALETTES))('%s', (_, palette) => {
     expect(pairs.filter((pair) => contrast(...pair) < 4.5)).toEqual([]);
   });
 
-  test.each([
-    ['group', 'weekend'],
-    ['text', 'second']
-  ])("the weekend's veil turns %s into %s", (under, result) => {
-    const [alpha] = channels(palette.weekendVeil).slice(3);
-    channels(palette[under]).forEach((value, at) => {
-      const veiled = value + ((channels(palette.weekendVeil)[at] - value) * alpha) / 255;
-      expect(Math.abs(veiled - channels(palette[result])[at])).toBeLessThan(6);
-    });
+  test('so do the numbers and dimmed titles, on every mix of weekend, season and lit day', () => {
+    const { group, weekend, weekendBand, freeWash, onFreeWash, second, text } = palette;
+    const plain = [group, weekend, over(group, weekendBand)];
+    const kinds = Object.values(palette.kinds);
+    const grounds = [...plain, ...plain.flatMap((one) => kinds.map(({ wash }) => over(one, wash)))];
+    const pairs = [
+      ...grounds.flatMap((one) => [
+        [one, second],
+        [one, onFreeWash],
+        [over(one, freeWash), onFreeWash]
+      ]),
+      ...kinds.map(({ dim }) => [dim, text])
+    ];
+    expect(pairs.filter((pair) => contrast(...pair) < 4.5)).toEqual([]);
   });
 });

@@ -1,44 +1,51 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
-import { useAtomValue, useSetAtom } from 'jotai';
+import { useSetAtom, useStore } from 'jotai';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { showsFreeDaysAtom } from '@/atoms/freeDays';
-import { revealedAtom } from '@/atoms/position';
+import { chosenStartAtom, showsFreeDaysAtom } from '@/atoms/freeDays';
+import { jumpAtom } from '@/atoms/position';
 import { useBackAction } from '@/hooks/useBackAction';
 import { useDisplay } from '@/hooks/useDisplay';
-import { COLUMN_WIDTH } from '@/lib/constants';
-import type { Size } from '@/lib/types';
 
 import SlidingPanel from '../sheets/SlidingPanel';
 import FreeSheetHandle, { FREE_HANDLE_HEIGHT } from './FreeSheetHandle';
 import StretchList from './StretchList';
+import { STRETCH_ROW_HEIGHT } from './StretchRow';
 
-type FreeSheetProps = Size & { lowHeight: number };
+/** The filters and one row, which leaves Year most of the screen. */
+export const LOW_SHEET_HEIGHT = FREE_HANDLE_HEIGHT + STRETCH_ROW_HEIGHT;
 
 const RAISED_SHARE = 0.85;
 
-export default function FreeSheet({ width, height, lowHeight }: FreeSheetProps): ReactElement {
+export default function FreeSheet({ height }: { height: number }): ReactElement {
   const insets = useSafeAreaInsets();
+  const store = useStore();
   const { palette } = useDisplay();
 
-  const revealed = useAtomValue(revealedAtom);
   const setShowsFreeDays = useSetAtom(showsFreeDaysAtom);
 
   const sheetRef = useRef<BottomSheet>(null);
-  const lastRevealed = useRef(revealed);
 
   const [stop, setStop] = useState(0);
 
-  const snapPoints = useMemo(() => [lowHeight, height * RAISED_SHARE], [lowHeight, height]);
-  const sheetWidth = Math.min(width, COLUMN_WIDTH);
+  const snapPoints = useMemo(
+    () => [LOW_SHEET_HEIGHT + insets.bottom, height * RAISED_SHARE],
+    [insets.bottom, height]
+  );
 
   useBackAction(true, handleClose);
 
-  // What was brought into sight must not lie behind the raised sheet.
   useEffect(() => {
-    if (revealed !== lastRevealed.current) sheetRef.current?.snapToIndex(0);
-  }, [revealed]);
+    // What was brought into sight must not lie behind the raised sheet.
+    const stopLowering = store.sub(jumpAtom, () => {
+      if (!store.get(jumpAtom).keepsPlace) sheetRef.current?.snapToIndex(0);
+    });
+    return () => {
+      stopLowering();
+      store.set(chosenStartAtom, null);
+    };
+  }, [store]);
 
   function handleClose(): void {
     setShowsFreeDays(false);
@@ -56,8 +63,8 @@ export default function FreeSheet({ width, height, lowHeight }: FreeSheetProps):
       onClose={handleClose}
     >
       <StretchList
-        width={sheetWidth}
         height={snapPoints[stop] - FREE_HANDLE_HEIGHT - insets.bottom}
+        isRaised={stop > 0}
       />
     </SlidingPanel>
   );

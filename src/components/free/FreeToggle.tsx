@@ -1,11 +1,11 @@
 import { useAtom, useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { showsFreeDaysAtom, stretchesAtom } from '@/atoms/freeDays';
+import { showsFreeDaysAtom, stretchLookupAtom } from '@/atoms/freeDays';
 import { yearAtom } from '@/atoms/position';
 import { useDisplay } from '@/hooks/useDisplay';
-import { yearOf } from '@/utils/days';
-import { totalDays } from '@/utils/ranges';
+import { yearOf, yearRange } from '@/utils/days';
+import { partsWithin, totalDays } from '@/utils/ranges';
 
 import Chip from '../buttons/Chip';
 
@@ -13,9 +13,11 @@ export default function FreeToggle({ maxScale }: { maxScale: number }): ReactEle
   const { palette, today, t } = useDisplay();
 
   const [isOn, setIsOn] = useAtom(showsFreeDaysAtom);
-  const count = totalDays(useAtomValue(stretchesAtom));
-  const isThisYear = useAtomValue(yearAtom) === yearOf(today);
+  const stretchesIn = useAtomValue(stretchLookupAtom);
+  const year = useAtomValue(yearAtom);
 
+  const count = totalDays(partsWithin(stretchesIn(year, 'any'), yearRange(year)));
+  const isThisYear = year === yearOf(today);
   const { free, freeTint, onAccent } = palette;
 
   return (

@@ -1,92 +1,85 @@
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
-import { TOUCH_SIZE } from '@/lib/constants';
-import { FONTS } from '@/lib/theme';
-import type { DayRange } from '@/lib/types';
-import { toIso, yearOf } from '@/utils/days';
-import { iconLetter } from '@/utils/icons';
-import { dayCount } from '@/utils/ranges';
+import { toIso } from '@/utils/days';
+import type { Stretch } from '@/utils/stretches';
+import { stretchDates, stretchLength } from '@/utils/stretchWording';
 
-import Tile from '../tiles/Tile';
-import TileButton from '../tiles/TileButton';
-import TileText from '../tiles/TileText';
+import Touchable from '../buttons/Touchable';
+import Glyph from '../text/Glyph';
+import Typography from '../text/Typography';
 
 type StretchRowProps = {
-  stretch: DayRange;
-  top: number;
-  width: number;
-  onReveal: (stretch: DayRange) => void;
-  onAdd: (stretch: DayRange) => void;
+  stretch: Stretch;
+  year: number;
+
+  /** In place of its days, which are the same for every weekend. */
+  length?: string;
+
+  /** Says why a later year's match is here. */
+  lead?: string;
+  isChosen?: boolean;
+  onChoose: (stretch: Stretch) => void;
+  onAdd: (stretch: Stretch) => void;
 };
 
 export const STRETCH_ROW_HEIGHT = 46;
 
-const DISC = 26;
+const MAX_SCALE = 1.1;
 
-function StretchRow({ stretch, top, width, onReveal, onAdd }: StretchRowProps): ReactElement {
-  const { palette, dates, textScale, t } = useDisplay();
+function StretchRow(props: StretchRowProps): ReactElement {
+  const { stretch, year, lead, isChosen, onChoose, onAdd } = props;
+  const { palette, dates, t } = useDisplay();
 
   const firstDay = toIso(stretch.start);
-  const text = dates.range(stretch, { impliedYear: yearOf(stretch.start) });
-  const length = t('days', { count: dayCount(stretch) });
-  const textWidth = width - TOUCH_SIZE;
-  const line = { left: 0, top: 0, width: textWidth - 8, lineHeight: STRETCH_ROW_HEIGHT };
-  const fontSize = 15 * Math.min(textScale, 1.25);
+  const text = stretchDates(t, dates, stretch, year);
+  const length = props.length ?? stretchLength(t, stretch);
 
   return (
-    <Tile
+    <View
+      className="flex-row border-t pl-4 pr-2"
       style={{
-        top,
-        width,
         height: STRETCH_ROW_HEIGHT,
-        borderTopWidth: 1,
-        borderColor: palette.hairline
+        borderColor: palette.hairline,
+        backgroundColor: isChosen ? palette.accentTint : undefined
       }}
     >
-      <TileButton
+      <Touchable
         testID={`stretch-${firstDay}`}
-        label={`${text}, ${length}`}
-        style={{ left: 0, top: 0, width: textWidth, height: TOUCH_SIZE }}
-        onPress={() => onReveal(stretch)}
+        aria-label={[lead, text, length].filter(Boolean).join(', ')}
+        className="flex-1 flex-row items-center gap-2"
+        onPress={() => onChoose(stretch)}
       >
-        <TileText style={{ ...line, fontFamily: FONTS.heavy, fontSize, color: palette.text }}>
-          {text.toUpperCase()}
-        </TileText>
-        <TileText
-          style={{
-            ...line,
-            fontFamily: FONTS.medium,
-            fontSize,
-            color: palette.second,
-            textAlign: 'right'
-          }}
-        >
+        <View className="flex-1">
+          {lead && (
+            <Typography
+              testID="free-no-match"
+              variant="fine"
+              color="second"
+              maxScale={1}
+              numberOfLines={1}
+            >
+              {lead}
+            </Typography>
+          )}
+          <Typography variant={text.length > 20 ? 'compact' : 'date'} maxScale={MAX_SCALE}>
+            {text.toUpperCase()}
+          </Typography>
+        </View>
+        <Typography variant="caption" color="second" maxScale={MAX_SCALE}>
           {length}
-        </TileText>
-      </TileButton>
-      <TileButton
+        </Typography>
+      </Touchable>
+      <Touchable
         testID={`add-stretch-${firstDay}`}
-        label={t('free.addPlan', { dates: text })}
-        style={{ left: textWidth, top: 0, width: TOUCH_SIZE, height: TOUCH_SIZE }}
+        aria-label={t('free.addPlan', { dates: text })}
+        className="w-11 items-center justify-center"
         onPress={() => onAdd(stretch)}
       >
-        <TileText
-          style={{
-            left: 0,
-            top: 0,
-            width: TOUCH_SIZE,
-            fontFamily: FONTS.icons,
-            fontSize: DISC,
-            lineHeight: TOUCH_SIZE,
-            textAlign: 'center',
-            color: palette.accent
-          }}
-        >
-          {iconLetter('plus-circle')}
-        </TileText>
-      </TileButton>
-    </Tile>
+        <Glyph name="plus-circle" size={28} color={palette.accent} />
+      </Touchable>
+    </View>
   );
 }
 

@@ -1,30 +1,27 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { draggedDaysAtom } from '@/atoms/drag';
 import { freeRuleAtom } from '@/atoms/freeDays';
 import { lookupAtom } from '@/atoms/plans';
 import { useDisplay } from '@/hooks/useDisplay';
-import { FONTS } from '@/lib/theme';
 import type { Size } from '@/lib/types';
 import { yearOf } from '@/utils/days';
 import { clamp } from '@/utils/numbers';
 import { dragNote } from '@/utils/phrases';
-import { textWidth } from '@/utils/textFit';
 
-import Tile from '../tiles/Tile';
-import TileText from '../tiles/TileText';
+import Typography from '../text/Typography';
 
-const MARGIN = 16;
-const PADDING = 8;
 const GAP_ABOVE_FINGER = 48;
 const GAP_BELOW_FINGER = 72;
 
-/** It may cover the months' names, but not the header. */
-const HIGHEST_TOP = -12;
+/** What a label with two lines of note needs, at the usual text size. */
+const USUAL_HEIGHT = 76;
+const MAX_SCALE = 1.3;
 
 /** The dragged dates and what they overlap: above the finger, or below it near the top. */
-export default function DragLabel(area: Size): ReactElement | null {
+export default function DragLabel({ height }: Size): ReactElement | null {
   const { palette, dates, textScale, t } = useDisplay();
 
   const dragged = useAtomValue(draggedDaysAtom);
@@ -33,51 +30,34 @@ export default function DragLabel(area: Size): ReactElement | null {
 
   if (!dragged) return null;
   const { range } = dragged;
-  const text = dates.range(range, { weekdays: true, impliedYear: yearOf(range.start) });
-  const note = dragNote(t, range, lookup(range), takesDays);
-
-  // Its size is worked out, not laid out, as it changes on almost every frame.
-  const noteFont = 14 * textScale;
-  const lineHeight = noteFont * 1.4;
-  const wanted =
-    Math.max(textWidth(text, noteFont * 1.2), textWidth(note, noteFont)) + MARGIN * 2.5;
-  const width = Math.min(wanted, area.width - MARGIN * 2);
-  const noteLines = Math.min(Math.ceil(wanted / width), 3);
-  const height = PADDING * 2 + lineHeight * (1 + noteLines);
-  const fingerY = clamp(dragged.fingerY, 0, area.height);
-  const above = fingerY - GAP_ABOVE_FINGER - height;
-  const top = above < HIGHEST_TOP ? fingerY + GAP_BELOW_FINGER : above;
-  const line = {
-    left: MARGIN,
-    width: width - MARGIN * 2,
-    lineHeight,
-    textAlign: 'center',
-    color: palette.onAccent
-  } as const;
+  const fingerY = clamp(dragged.fingerY, 0, height);
+  const isAbove = fingerY - GAP_ABOVE_FINGER >= USUAL_HEIGHT * Math.min(textScale, MAX_SCALE);
+  const text = { color: 'onAccent', maxScale: MAX_SCALE, className: 'text-center' } as const;
 
   return (
-    <Tile
-      testID="drag-label"
+    <View
+      className="absolute inset-x-4 top-0 items-center"
       style={{
-        left: (area.width - width) / 2,
-        top,
-        width,
         height,
-        borderRadius: 14,
-        backgroundColor: palette.accent
+        justifyContent: isAbove ? 'flex-end' : 'flex-start',
+        transform: [
+          { translateY: isAbove ? fingerY - GAP_ABOVE_FINGER - height : fingerY + GAP_BELOW_FINGER }
+        ],
+        pointerEvents: 'none'
       }}
     >
-      <TileText
-        style={{ ...line, top: PADDING, fontFamily: FONTS.heavy, fontSize: noteFont * 1.1 }}
+      <View
+        testID="drag-label"
+        className="max-w-full rounded-group px-4 py-2"
+        style={{ backgroundColor: palette.accent }}
       >
-        {text}
-      </TileText>
-      <TileText
-        numberOfLines={noteLines}
-        style={{ ...line, top: PADDING + lineHeight, fontFamily: FONTS.bold, fontSize: noteFont }}
-      >
-        {note}
-      </TileText>
-    </Tile>
+        <Typography variant="date" {...text}>
+          {dates.range(range, { weekdays: true, impliedYear: yearOf(range.start) })}
+        </Typography>
+        <Typography variant="control" numberOfLines={3} {...text}>
+          {dragNote(t, range, lookup(range), takesDays)}
+        </Typography>
+      </View>
+    </View>
   );
 }

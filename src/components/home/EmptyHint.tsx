@@ -2,29 +2,28 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { planCountAtom } from '@/atoms/plans';
+import { isDraggingAtom } from '@/atoms/drag';
 import { useDisplay } from '@/hooks/useDisplay';
 
 import Glyph from '../text/Glyph';
 import Typography from '../text/Typography';
 
-/** It lets touches through, so the days under it can be held too. */
-export default function EmptyHint({ bottom }: { bottom: number }): ReactElement | null {
+export const HINT_HEIGHT = 56;
+
+/** It has a strip of its own under the calendar, and so covers no day. */
+export default function EmptyHint(): ReactElement | null {
   const { palette, t } = useDisplay();
 
-  if (useAtomValue(planCountAtom) > 0) return null;
+  if (useAtomValue(isDraggingAtom)) return null;
   return (
-    <View
-      testID="empty-hint"
-      className="absolute inset-x-8 items-center"
-      style={{ bottom: bottom + 24, pointerEvents: 'none' }}
-    >
+    <View className="items-center justify-center px-4" style={{ height: HINT_HEIGHT }}>
       <View
-        className="max-w-full flex-row items-center gap-3 rounded-group border px-4 py-3"
+        testID="empty-hint"
+        className="min-h-10 max-w-full flex-row items-center gap-2 rounded-group border px-3"
         style={{ backgroundColor: palette.accentTint, borderColor: palette.accent }}
       >
-        <Glyph name="gesture-tap-hold" size={28} color={palette.accent} />
-        <Typography variant="strong" className="shrink">
+        <Glyph name="gesture-tap-hold" size={24} color={palette.accent} />
+        <Typography variant="compact" maxScale={1.1} className="shrink">
           {t('home.emptyHint')}
         </Typography>
       </View>

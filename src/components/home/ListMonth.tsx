@@ -1,52 +1,51 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
 import { Sticky } from '@/platform/sticky';
-import { monthRange } from '@/utils/days';
-import { dayCount } from '@/utils/ranges';
+import { monthRange, yearOfMonth } from '@/utils/days';
+import { countedDays, type FreeFilter } from '@/utils/freeDays';
+import { HEADING_HEIGHT } from '@/utils/month/dayListLayout';
+import { dayCount, intersection, partsWithin, totalDays } from '@/utils/ranges';
+import { partsByMonth, type StretchLookup } from '@/utils/stretches';
 
-import type { ListPlace } from '../month/InSight';
 import MonthBox from '../month/MonthBox';
-import type { MonthGridProps } from '../month/MonthGrid';
+import MonthGrid, { type MonthGridProps } from '../month/MonthGrid';
 import Tile from '../tiles/Tile';
 import MonthHeading from './MonthHeading';
 
-type ListMonthProps = MonthGridProps & {
-  place: ListPlace;
-  freeDays: number | null;
-  isDrawn: boolean;
+type ListMonthProps = Omit<MonthGridProps, 'stretchParts' | 'isLit'> & {
+  listTop: number;
+  stretchesIn: StretchLookup;
+  litFilter: FreeFilter | null;
+  showsYear: boolean;
 };
 
 /** A month of the Day list, under a heading that stays at the top until the next pushes it off. */
-function ListMonth({ freeDays, ...box }: ListMonthProps): ReactElement {
-  const { dates } = useDisplay();
+function ListMonth({ stretchesIn, litFilter, showsYear, ...grid }: ListMonthProps): ReactElement {
+  const { dates, today } = useDisplay();
 
-  const {
-    month,
-    scale: { width, rowHeight },
-    place: { headingHeight }
-  } = box;
-  const top = box.place.top - headingHeight;
-  const rowsHeight = dayCount(monthRange(month)) * rowHeight;
-  const heading = (
-    <MonthHeading
-      name={dates.month(month)}
-      freeDays={freeDays}
-      width={width}
-      height={headingHeight}
-    />
+  const { month, scale, lookup } = grid;
+  const year = yearOfMonth(month);
+  const stretchParts = useMemo(
+    () => partsByMonth(stretchesIn(year, litFilter ?? 'any'), [month], lookup)[0],
+    [stretchesIn, year, litFilter, month, lookup]
   );
 
+  const top = grid.listTop - HEADING_HEIGHT;
+  const rowsHeight = dayCount(monthRange(month)) * scale.rowHeight;
+  const counted = intersection(monthRange(month), countedDays(year, today));
+
   return (
-    <Tile style={{ left: 0, top, width, height: headingHeight + rowsHeight }}>
-      {box.isDrawn ? (
-        <Sticky from={top} inset={0} travel={rowsHeight} height={headingHeight} zIndex={1}>
-          {heading}
-        </Sticky>
-      ) : (
-        heading
-      )}
-      <MonthBox left={0} top={headingHeight} {...box} />
+    <Tile style={{ left: 0, top, width: scale.width, height: HEADING_HEIGHT + rowsHeight }}>
+      <Sticky from={top} inset={0} travel={rowsHeight} height={HEADING_HEIGHT} zIndex={1}>
+        <MonthHeading
+          name={showsYear ? dates.monthAndYear(month) : dates.month(month)}
+          freeDays={counted && totalDays(partsWithin(stretchesIn(year, 'any'), counted))}
+        />
+      </Sticky>
+      <MonthBox month={month} scale={scale} left={0} top={HEADING_HEIGHT}>
+        <MonthGrid {...grid} stretchParts={stretchParts} isLit={litFilter !== null} />
+      </MonthBox>
     </Tile>
   );
 }

@@ -1,52 +1,35 @@
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
-import { FONTS } from '@/lib/theme';
+import { HEADING_HEIGHT } from '@/utils/month/dayListLayout';
 
-import Tile from '../tiles/Tile';
-import TileText from '../tiles/TileText';
+import Typography from '../text/Typography';
 
-type MonthHeadingProps = { name: string; freeDays: number | null; width: number; height: number };
+type MonthHeadingProps = { name: string; freeDays: number | null };
 
-function MonthHeading({ name, freeDays, width, height }: MonthHeadingProps): ReactElement {
-  const { palette, textScale, t } = useDisplay();
+const MAX_SCALE = 1.3;
 
-  const count = freeDays === null ? null : t('free.inMonth', { count: freeDays });
-  const line = { top: 3, lineHeight: height - 3 };
+function MonthHeading({ name, freeDays }: MonthHeadingProps): ReactElement {
+  const { palette, t } = useDisplay();
 
   return (
-    <Tile
+    <View
       testID={`heading-${name}`}
-      style={{ left: 0, top: 0, width, height, backgroundColor: palette.page }}
+      accessible
+      role="heading"
+      className="flex-row items-center justify-between px-0.5 pt-1"
+      style={{ height: HEADING_HEIGHT, backgroundColor: palette.page }}
     >
-      <TileText
-        label={count ? `${name}, ${count}` : name}
-        style={{
-          ...line,
-          left: 2,
-          fontFamily: FONTS.heavy,
-          fontSize: 19 * textScale,
-          color: palette.text
-        }}
-      >
+      <Typography variant="heading" maxScale={MAX_SCALE}>
         {name}
-      </TileText>
-      {count && (
-        <TileText
-          style={{
-            ...line,
-            left: width / 2,
-            width: width / 2 - 2,
-            textAlign: 'right',
-            fontFamily: FONTS.bold,
-            fontSize: 14 * textScale,
-            color: palette.second
-          }}
-        >
-          {count}
-        </TileText>
+      </Typography>
+      {freeDays !== null && (
+        <Typography variant="control" color="second" maxScale={MAX_SCALE}>
+          {t('free.inMonth', { count: freeDays })}
+        </Typography>
       )}
-    </Tile>
+    </View>
   );
 }
 

@@ -1,55 +1,51 @@
 import type { ReactElement } from 'react';
 
-import { FONTS, KIND_ICONS, LINE_HEIGHT_EMS } from '@/lib/theme';
-import type { Plan } from '@/lib/types';
-import { type BarLabel, ICON_EMS } from '@/utils/barLabel';
+import { FONTS, KIND_ICONS } from '@/lib/theme';
+import type { Plan, Rect } from '@/lib/types';
 import { iconLetter } from '@/utils/icons';
+import type { BarLabel } from '@/utils/month/barLabel';
+import { textWidth } from '@/utils/textFit';
+import { inDirectionOf } from '@/utils/titles';
 
-import TileSpan from '../tiles/TileSpan';
+import TileLine from '../tiles/TileLine';
 import TileText from '../tiles/TileText';
-import TurnedText from './TurnedText';
 
-type BarTitleProps = { plan: Plan; label: BarLabel; width: number; color: string };
+type BarTitleProps = { plan: Plan; label: BarLabel; origin: Rect; color: string };
 
-const ICON_FONT = { fontFamily: FONTS.icons };
+/** Each line is a text of its own, as iOS shaves letters in lines this close together. */
+export default function BarTitle({ plan, label, origin, color }: BarTitleProps): ReactElement {
+  const { fontSize, iconCentre, isTurned } = label;
 
-export default function BarTitle({ plan, label, width, color }: BarTitleProps): ReactElement {
-  const { fontSize, padding, hasIcon, lines, height } = label;
-  const icon = iconLetter(KIND_ICONS[plan.kind]);
-
-  if (label.direction === 'across') {
-    const lineHeight = fontSize * LINE_HEIGHT_EMS;
-    const top = (height - lineHeight * lines) / 2;
-    const font = { fontFamily: FONTS.bold, fontSize, lineHeight, color };
-    return (
-      <TileText
-        numberOfLines={lines}
-        style={{ left: padding, top, width: width - padding * 2, ...font }}
-      >
-        {hasIcon && <TileSpan style={ICON_FONT}>{icon}</TileSpan>}
-        {hasIcon ? `\u00A0${plan.title}` : plan.title}
-      </TileText>
-    );
-  }
-
-  const top = padding + (hasIcon ? fontSize * ICON_EMS : 0);
-  const iconStyle = { ...ICON_FONT, fontSize, lineHeight: fontSize, color };
   return (
     <>
-      {hasIcon && (
-        <TileText style={{ ...iconStyle, left: 0, top: padding, width, textAlign: 'center' }}>
-          {icon}
+      {iconCentre && (
+        <TileText
+          testID="bar-icon"
+          style={{
+            left: iconCentre.x - origin.left - fontSize / 2,
+            top: iconCentre.y - origin.top - fontSize / 2,
+            width: Math.ceil(fontSize),
+            fontFamily: FONTS.icons,
+            fontSize,
+            lineHeight: fontSize,
+            color
+          }}
+        >
+          {iconLetter(KIND_ICONS[plan.kind])}
         </TileText>
       )}
-      {label.titleRoom > 0 && (
-        <TurnedText
-          box={{ left: 0, top, width, height: height - top - padding }}
+      {label.lines.map(({ text, start }, index) => (
+        <TileLine
+          key={index}
+          start={{ x: start.x - origin.left, y: start.y - origin.top }}
+          length={textWidth(text, fontSize)}
+          isTurned={isTurned}
           fontSize={fontSize}
           color={color}
         >
-          {plan.title}
-        </TurnedText>
-      )}
+          {inDirectionOf(plan.title, text)}
+        </TileLine>
+      ))}
     </>
   );
 }

@@ -1,52 +1,73 @@
 import type { ReactElement } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
-import { FONTS } from '@/lib/theme';
-import type { DayRange, Rect } from '@/lib/types';
-import type { ScreenScale } from '@/utils/monthScales';
+import type { Rect } from '@/lib/types';
+import type { ScreenScale } from '@/utils/month/screenScales';
 import { dayCount } from '@/utils/ranges';
+import type { Stretch } from '@/utils/stretches';
+import { stretchDates, stretchLength } from '@/utils/stretchWording';
 import { textWidth } from '@/utils/textFit';
 
-import TileText from '../tiles/TileText';
-import TurnedText from './TurnedText';
+import Tile from '../tiles/Tile';
+import TileLine from '../tiles/TileLine';
 
-type ColumnStretchProps = { stretch: DayRange; rows: Rect; scale: ScreenScale };
+type ColumnStretchProps = { stretch: Stretch; box: Rect; scale: ScreenScale };
 
-/** A lit stretch's length in Quarter or Year: across, turned, or only the number. */
-export default function ColumnStretch({ stretch, rows, scale }: ColumnStretchProps): ReactElement {
+/**
+ * A lit stretch's length, always in words, so that it never looks like a date. In Year it is a pill
+ * over whole rows of numbers, and only where the first and the last still show.
+ */
+export default function ColumnStretch({
+  stretch,
+  box,
+  scale
+}: ColumnStretchProps): ReactElement | null {
   const { palette, dates, t } = useDisplay();
 
-  const count = dayCount(stretch);
-  const text = t('days', { count });
-  const label = `${t('free.days', { count })}, ${dates.range(stretch)}`;
-  const width = scale.width - scale.gutter;
-  const fontSize = Math.min(scale.barFont * 1.25, width * 0.7, rows.height * 0.85);
-  const length = textWidth(text, fontSize) + fontSize * 0.4;
-  const middle = rows.top + rows.height / 2;
+  const { rowHeight, view } = scale;
+  const fontSize = scale.label.largest * (view === 'year' ? 0.92 : 1);
+  const text = stretchLength(t, stretch);
+  const length = textWidth(text, fontSize);
+  const isTurned = length + fontSize * 0.6 > box.width;
+  const rows = isTurned ? Math.ceil((length + fontSize) / rowHeight) : 1;
+  const spareRows = Math.round(box.height / rowHeight) - rows;
+  if (spareRows < (view === 'year' ? 2 : 0)) return null;
 
-  if (length > width && length <= rows.height) {
-    const box = { left: scale.gutter, top: middle - length / 2, width, height: length };
-    return (
-      <TurnedText box={box} fontSize={fontSize} color={palette.free} label={label}>
-        {text}
-      </TurnedText>
-    );
-  }
+  const top = box.top + Math.floor(spareRows / 2) * rowHeight;
+  const centre = { x: box.left + box.width / 2, y: top + (rows * rowHeight) / 2 };
+  const pillWidth = isTurned ? Math.min(fontSize * 1.7, box.width) : length + fontSize * 0.6;
+  const count = t('free.days', { count: dayCount(stretch) });
 
-  const lineHeight = Math.min(fontSize * 1.4, rows.height);
-  const font = { fontFamily: FONTS.bold, fontSize, lineHeight, color: palette.free };
   return (
-    <TileText
-      label={label}
-      style={{
-        ...font,
-        left: scale.gutter,
-        top: middle - lineHeight / 2,
-        width,
-        textAlign: 'center'
-      }}
-    >
-      {length <= width ? text : count}
-    </TileText>
+    <>
+      {view === 'year' && (
+        <Tile
+          style={{
+            left: centre.x - pillWidth / 2,
+            top,
+            width: pillWidth,
+            height: rows * rowHeight,
+            borderRadius: fontSize * 0.5,
+            borderWidth: 1,
+            borderColor: palette.free,
+            backgroundColor: palette.freeTint
+          }}
+        />
+      )}
+      <TileLine
+        label={`${stretch.isOpen ? text : count}, ${stretchDates(t, dates, stretch)}`}
+        start={
+          isTurned
+            ? { ...centre, y: centre.y - length / 2 }
+            : { ...centre, x: centre.x - length / 2 }
+        }
+        length={length}
+        isTurned={isTurned}
+        fontSize={fontSize}
+        color={palette.onFreeWash}
+      >
+        {text}
+      </TileLine>
+    </>
   );
 }

@@ -2,52 +2,55 @@ import type { ReactElement } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
 import { FONTS } from '@/lib/theme';
-import type { DayRange, Rect } from '@/lib/types';
-import type { ScreenScale } from '@/utils/monthScales';
-import { dayCount } from '@/utils/ranges';
+import type { Rect } from '@/lib/types';
+import type { ScreenScale } from '@/utils/month/screenScales';
+import type { Stretch } from '@/utils/stretches';
+import { stretchDates, stretchNote } from '@/utils/stretchWording';
 
 import Tile from '../tiles/Tile';
 import TileText from '../tiles/TileText';
-import InSight, { type ListPlace } from './InSight';
+import InSight from './InSight';
 
-type ListStretchProps = { stretch: DayRange; rows: Rect; scale: ScreenScale; place: ListPlace };
+type ListStretchProps = { stretch: Stretch; box: Rect; scale: ScreenScale; listTop: number };
 
 const RULE_INSET = 7;
+const TEXT_LEFT = 15;
 
-/** A free stretch in the Day list: a green rule, and its length. */
+/** A free stretch in the Day list: a green rule, its length, and what ends it. */
 export default function ListStretch({
   stretch,
-  rows,
+  box,
   scale,
-  place
+  listTop
 }: ListStretchProps): ReactElement {
   const { palette, dates, t } = useDisplay();
 
-  const { gutter, rowHeight } = scale;
-  const text = t('free.days', { count: dayCount(stretch) });
+  const text = stretchNote(t, dates, stretch);
 
   return (
-    <Tile style={{ ...rows, left: gutter, width: scale.width - gutter }}>
+    <Tile style={box}>
       <Tile
         style={{
           left: 4,
           top: RULE_INSET,
           width: 2,
-          height: rows.height - RULE_INSET * 2,
+          height: box.height - RULE_INSET * 2,
           borderRadius: 1,
           backgroundColor: `${palette.free}80`
         }}
       />
-      <InSight place={place} parent={rows} height={rowHeight}>
+      <InSight listTop={listTop} parent={box} height={scale.rowHeight}>
         <TileText
-          label={`${text}, ${dates.range(stretch)}`}
+          label={stretch.isOpen ? text : `${text}, ${stretchDates(t, dates, stretch)}`}
+          numberOfLines={1}
           style={{
-            left: 15,
+            left: TEXT_LEFT,
             top: 0,
+            width: box.width - TEXT_LEFT - scale.margin,
             fontFamily: FONTS.bold,
-            fontSize: scale.barFont * 0.92,
-            lineHeight: rowHeight,
-            color: palette.free
+            fontSize: scale.label.largest * 0.92,
+            lineHeight: scale.rowHeight,
+            color: palette.onFreeWash
           }}
         >
           {text}

@@ -1,39 +1,44 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
+import type { Month } from '@/lib/types';
 import { monthRange, monthToIso } from '@/utils/days';
+import type { ScreenScale } from '@/utils/month/screenScales';
 import { dayCount } from '@/utils/ranges';
 
 import Tile from '../tiles/Tile';
-import MonthGrid, { type MonthGridProps } from './MonthGrid';
 
-type MonthBoxProps = MonthGridProps & { left: number; top: number; isDrawn: boolean };
+type MonthBoxProps = {
+  month: Month;
+  scale: ScreenScale;
+  left: number;
+  top: number;
+  children?: ReactNode;
+};
 
 /** Exactly a month's day rows. Far off the screen it stays empty. */
-function MonthBox({ left, top, isDrawn, ...grid }: MonthBoxProps): ReactElement {
+export default function MonthBox({
+  month,
+  scale,
+  left,
+  top,
+  children
+}: MonthBoxProps): ReactElement {
   const { palette } = useDisplay();
 
-  const { month, scale, place } = grid;
-  const height = dayCount(monthRange(month)) * scale.rowHeight;
+  const { view, width, rowHeight, radius } = scale;
+  const height = dayCount(monthRange(month)) * rowHeight;
 
-  // In the Day list, clipping would stop a browser from keeping labels in sight.
-  const corners = place ? undefined : ({ borderRadius: scale.radius, overflow: 'hidden' } as const);
+  // Year has its ground underneath. In the Day list, clipping would unstick a browser's labels.
+  const backgroundColor = view === 'year' ? undefined : palette.group;
+  const corners = view === 'day' ? null : ({ borderRadius: radius, overflow: 'hidden' } as const);
 
   return (
     <Tile
       testID={`month-${monthToIso(month)}`}
-      style={{
-        left,
-        top,
-        width: scale.width,
-        height,
-        backgroundColor: palette.group,
-        ...corners
-      }}
+      style={{ left, top, width, height, backgroundColor, ...corners }}
     >
-      {isDrawn && <MonthGrid {...grid} />}
+      {children}
     </Tile>
   );
 }
-
-export default memo(MonthBox);

@@ -1,84 +1,42 @@
 import type { ReactElement } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
-import type { DayRange, Month } from '@/lib/types';
-import { monthRange, weekdayOf, weekendsWithin } from '@/utils/days';
-import { rowsRect } from '@/utils/monthGeometry';
-import type { ScreenScale } from '@/utils/monthScales';
-import { clamp, sequence } from '@/utils/numbers';
-import { covers, dayCount, gapsBetween } from '@/utils/ranges';
+import type { DayRange } from '@/lib/types';
+import { weekendsWithin } from '@/utils/days';
+import { type Bar, rowsRect } from '@/utils/month/monthScale';
+import type { ScreenScale } from '@/utils/month/screenScales';
+import { tintsOf } from '@/utils/month/seasons';
+import { dayCount } from '@/utils/ranges';
 
 import Tile from '../tiles/Tile';
-import DayColumn from './DayColumn';
 import RowLines from './RowLines';
 
-type MonthRowsProps = { month: Month; scale: ScreenScale; lit: DayRange[] };
+type MonthRowsProps = { days: DayRange; scale: ScreenScale; stripes: Bar[]; lit: DayRange[] };
 
-/** What lies under a month's bars: weekends, lit free days, hairlines and day numbers. */
-export default function MonthRows({ month, scale, lit }: MonthRowsProps): ReactElement {
-  const { palette, dates, today } = useDisplay();
+/** What lies under a month's numbers and bars. Year has its weekends as bands, and no hairlines. */
+export default function MonthRows({ days, scale, stripes, lit }: MonthRowsProps): ReactElement {
+  const { palette } = useDisplay();
 
-  const { rowHeight, gutter } = scale;
-  const days = monthRange(month);
-  const unlit = gapsBetween(lit, days);
-  const rowCount = dayCount(days);
-  const todayRow = clamp(today - days.start, -1, rowCount);
-  const inset = scale.letters === 'under' ? { x: 7, y: 2 } : { x: 0.5, y: rowHeight * 0.08 };
-  const numbers = (
-    <DayColumn
-      kind="numbers"
-      text={sequence(1, rowCount).join('\n')}
-      todayRow={todayRow}
-      scale={scale}
-    />
-  );
+  const isRuled = scale.view !== 'year';
 
-  function shade(ranges: DayRange[], backgroundColor: string, testID?: string): ReactElement[] {
-    return ranges.map((range, index) => (
-      <Tile
-        key={index}
-        testID={testID}
-        style={{ ...rowsRect(range, days.start, scale), backgroundColor }}
-      />
-    ));
+  function shade(range: DayRange, key: number, color: string, testID?: string): ReactElement {
+    const style = { ...rowsRect(range, days.start, scale), backgroundColor: color };
+    return <Tile key={key} testID={testID} style={style} />;
   }
 
-  // The weekend's veil also quietens the numbers under it, so a month to come keeps the same text
-  // from year to year. Past numbers are quiet enough, and go over it.
   return (
     <>
-      {shade(lit, palette.freeTint, 'lit-days')}
-      {todayRow < 0 && numbers}
-      {shade(unlit.flatMap(weekendsWithin), palette.weekendVeil)}
-      {shade(lit.flatMap(weekendsWithin), palette.freeVeil)}
-      <RowLines
-        rowCount={rowCount}
-        rowHeight={rowHeight}
-        width={scale.width}
-        color={`${palette.hairline}99`}
-      />
-      {covers(days, today) && (
-        <Tile
-          testID="today-mark"
-          style={{
-            left: inset.x,
-            top: todayRow * rowHeight + inset.y,
-            width: gutter - inset.x * 2,
-            height: rowHeight - inset.y * 2,
-            borderRadius: scale.radius,
-            backgroundColor: palette.accent
-          }}
-        />
+      {isRuled && weekendsWithin(days).map((range, key) => shade(range, key, palette.weekend))}
+      {tintsOf(stripes, days).map((tint, key) =>
+        shade(tint, key, palette.kinds[tint.kind].wash, 'season-tint')
       )}
-      {todayRow >= 0 && numbers}
-      {scale.letters !== 'none' && (
-        <DayColumn
-          kind="letters"
-          text={sequence(days.start, days.end)
-            .map((day) => dates.weekdayLetters[weekdayOf(day)])
-            .join('\n')}
-          todayRow={todayRow}
-          scale={scale}
+      {lit.map((range, key) => shade(range, key, palette.freeWash, 'lit-days'))}
+      {isRuled && (
+        <RowLines
+          rowCount={dayCount(days)}
+          rowHeight={scale.rowHeight}
+          width={scale.width}
+          color={`${palette.hairline}99`}
         />
       )}
     </>

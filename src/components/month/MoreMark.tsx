@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
+import { useGuardedPress } from '@/hooks/useGuardedPress';
 import { FONTS } from '@/lib/theme';
-import type { DayRange, Rect } from '@/lib/types';
+import type { Day, DayRange, Rect } from '@/lib/types';
 import { toIso } from '@/utils/days';
-import type { ScreenScale } from '@/utils/monthScales';
+import type { ScreenScale } from '@/utils/month/screenScales';
+import { dayCount } from '@/utils/ranges';
 
-import TileButton from '../tiles/TileButton';
 import TileTextButton from '../tiles/TileTextButton';
 
 type MoreMarkProps = {
@@ -14,46 +15,45 @@ type MoreMarkProps = {
   rows: Rect;
   count: number;
   scale: ScreenScale;
-  onPress: () => void;
+  onOpen: (day: Day) => void;
 };
 
-/** The "+n" of a day with more plans than lanes, or a plain mark where it has no room. */
+/** The "+n" of a day with more plans than lanes. Year has room only for a "+" on each such day. */
 export default function MoreMark({
   days,
   rows,
   count,
   scale,
-  onPress
+  onOpen
 }: MoreMarkProps): ReactElement {
   const { palette, dates, t } = useDisplay();
+  const handlePress = useGuardedPress(() => onOpen(days.start));
 
-  const testID = `more-${toIso(days.start)}`;
-  const width = scale.moreWidth;
-  const box = { left: scale.width - width, top: rows.top, width, height: rows.height };
+  const isYear = scale.view === 'year';
+  const width = scale.moreWidth + scale.margin;
+  const line = isYear ? '+' : `+${count}`;
 
-  if (!scale.countsMore) {
-    const label = t('home.crowded', { dates: dates.range(days) });
-    const style = { ...box, borderRadius: width / 2, backgroundColor: palette.text };
-    return <TileButton testID={testID} label={label} style={style} onPress={onPress} />;
-  }
-
-  const text = `+${count}`;
-  const fontSize = Math.min(scale.barFont, (width * 1.55) / text.length);
   return (
     <TileTextButton
-      testID={testID}
-      label={t('home.morePlans', { count, date: dates.full(days.start) })}
+      testID={`more-${toIso(days.start)}`}
+      label={
+        isYear
+          ? t('home.crowded', { dates: dates.range(days) })
+          : t('home.morePlans', { count, date: dates.full(days.start) })
+      }
       style={{
-        ...box,
+        ...rows,
+        left: scale.width - width,
+        width,
         fontFamily: FONTS.heavy,
-        fontSize,
-        lineHeight: rows.height,
+        fontSize: Math.min(scale.label.largest, (width * 1.55) / line.length),
+        lineHeight: scale.rowHeight,
         textAlign: 'center',
         color: palette.accent
       }}
-      onPress={onPress}
+      onPress={handlePress}
     >
-      {text}
+      {Array(dayCount(days)).fill(line).join('\n')}
     </TileTextButton>
   );
 }

@@ -3,10 +3,21 @@ import { FONTS } from '@/lib/theme';
 import type { ExportFormat, Size } from '@/lib/types';
 
 import { monthsOfYear } from '../days';
+import { monthGeometry } from '../month/monthGeometry';
+import { tieWidthOf } from '../month/runOn';
 import type { OccurrenceLookup } from '../occurrences';
-import { type PosterLook, posterMonth, posterScale } from './posterMonth';
+import { makeCutsDistinct } from './distinctCuts';
+import { barsMarkup } from './posterBars';
+import {
+  captionsMarkup,
+  groundMarkup,
+  HEAVY,
+  type PosterLook,
+  type PosterMonth
+} from './posterMonths';
+import { type PosterSheet, posterSheet } from './posterSheets';
 import { qrMarkup } from './qrMarkup';
-import { baseline, element, rounded, textElement } from './svgMarkup';
+import { baseline, element, textElement } from './svgMarkup';
 
 /** An image's size is in pixels and a page's in points. */
 export type Poster = Size & { svg: string; background: string; isPaper: boolean };
@@ -18,19 +29,10 @@ export type PosterContent = PosterLook & {
   download: { address: string; caption: string };
 };
 
-// A page's margin keeps clear of what printers cannot reach.
-const SHEETS = {
-  story: { width: 1080, height: 1920, margin: 24, header: 140, yearFont: 100, isPaper: false },
-  post: { width: 1080, height: 1080, margin: 20, header: 76, yearFont: 68, isPaper: false },
-  a4: { width: 842, height: 595, margin: 16, header: 58, yearFont: 46, isPaper: true },
-  letter: { width: 792, height: 612, margin: 16, header: 58, yearFont: 46, isPaper: true }
-};
-
 const YEAR_WIDTH_EMS = 2.4;
-const HEAVY = { 'font-family': `${FONTS.heavy}, sans-serif` };
 
-function headerMarkup({ year, format, palette, download }: PosterContent): string {
-  const { width, margin, header, yearFont, isPaper } = SHEETS[format];
+function headerMarkup({ year, palette, download }: PosterContent, sheet: PosterSheet): string {
+  const { width, margin, header, yearFont, isPaper } = sheet;
   const y = baseline(margin + header / 2, yearFont);
   const caption = { y, 'font-size': yearFont * 0.3, fill: palette.second };
   const title =
@@ -56,29 +58,27 @@ function headerMarkup({ year, format, palette, download }: PosterContent): strin
   );
 }
 
+/** The year's months, each in its place with its bars named. */
+export function posterMonths(
+  year: number,
+  lookup: OccurrenceLookup,
+  sheet: PosterSheet
+): PosterMonth[] {
+  const months = monthsOfYear(year).map((month) => ({
+    ...monthGeometry(month, lookup, sheet.scale),
+    month,
+    corner: sheet.cornerOf(month)
+  }));
+  makeCutsDistinct(months.flatMap(({ stripes, bars }) => [...stripes, ...bars]));
+  return months;
+}
+
 /** The one layout behind the preview, the PNG and the PDF. */
 export function drawPoster(content: PosterContent): Poster {
-  const { year, format, lookup, palette, dates } = content;
-  const { width, height, margin, header, isPaper } = SHEETS[format];
-
-  const gap = width / 250;
-  const pitch = (width - margin * 2 + gap) / 12;
-  const nameFont = Math.min(pitch * 0.31, height / 54);
-  const gridTop = margin + header + nameFont * 1.6;
-  const scale = posterScale(pitch - gap, (height - margin - gridTop) / 31);
-
-  const months = monthsOfYear(year).map((month, column) => {
-    const name = textElement(isPaper ? dates.month(month) : dates.shortMonth(month), {
-      ...HEAVY,
-      x: scale.width / 2,
-      y: -nameFont * 0.5,
-      'font-size': nameFont,
-      'text-anchor': 'middle',
-      fill: palette.text
-    });
-    const transform = `translate(${rounded(margin + column * pitch)} ${rounded(gridTop)})`;
-    return element('g', { transform }, name + posterMonth(month, lookup, scale, content));
-  });
+  const { year, format, lookup, palette } = content;
+  const sheet = posterSheet(format);
+  const { width, height, isPaper } = sheet;
+  const months = posterMonths(year, lookup, sheet);
 
   // A light page is left white, to spare ink.
   const background = isPaper ? palette.paper : palette.page;
@@ -89,7 +89,10 @@ export function drawPoster(content: PosterContent): Poster {
       element(
         'g',
         { 'font-family': `${FONTS.bold}, sans-serif` },
-        headerMarkup(content) + months.join('')
+        headerMarkup(content, sheet) +
+          groundMarkup(months, sheet, palette) +
+          months.map((month) => captionsMarkup(month, sheet, content)).join('') +
+          barsMarkup(months, tieWidthOf(sheet.scale), palette)
       )
   );
   return { svg, width, height, background, isPaper };

@@ -1,4 +1,4 @@
-import type { Rect } from '@/lib/types';
+import type { Point, Rect } from '@/lib/types';
 
 type Attributes = Record<string, string | number>;
 
@@ -32,6 +32,21 @@ export function element(name: string, attributes: Attributes, content = ''): str
 
 export function textElement(text: string, attributes: Attributes): string {
   return element('text', attributes, escapeText(text));
+}
+
+export function spanElement(text: string, attributes: Attributes): string {
+  return element('tspan', attributes, escapeText(text));
+}
+
+/** One path for each fill, as every element is a native view on a phone. */
+export function joinedPaths(shapes: { d: string; fill: string }[]): string {
+  const byFill = new Map<string, string>();
+  for (const { d, fill } of shapes) byFill.set(fill, (byFill.get(fill) ?? '') + d);
+  return [...byFill].map(([fill, d]) => element('path', { d, fill })).join('');
+}
+
+export function moved(box: Rect, by: Point): Rect {
+  return { ...box, left: box.left + by.x, top: box.top + by.y };
 }
 
 /** The baseline that centres Nunito on `middle`, as phones have no `dominant-baseline`. */

@@ -5,8 +5,8 @@ import { draggedDaysAtom } from '@/atoms/drag';
 import type { Point } from '@/lib/types';
 import { type ChoiceAction, nextChoice, type RangeChoice } from '@/utils/picker/rangeChoice';
 
-import { type DragArea, type RangeDrag, useRangeDrag } from './useRangeDrag';
-import { useRoutes } from './useRoutes';
+import { type DragArea, type RangeDrag, useRangeDrag } from '../useRangeDrag';
+import { useRoutes } from '../useRoutes';
 
 const NO_CHOICE: RangeChoice = { range: null };
 
