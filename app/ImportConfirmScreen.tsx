@@ -12,8 +12,8 @@ export default function ImportConfirmScreen({
   const { t } = useDisplay();
 
   return (
-    <Page title={t('settings.import')}>
-      <ImportChoices plans={route.params.plans} />
+    <Page title={t(route.params.source === 'file' ? 'settings.import' : 'replaced.title')}>
+      <ImportChoices {...route.params} />
     </Page>
   );
 }

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import Confirmation from '@/components/messages/Confirmation';
-import Toast from '@/components/messages/Toast';
+import FloatingToast from '@/components/messages/FloatingToast';
 import CrashBoundary from '@/components/pages/CrashBoundary';
 import TapShield from '@/components/views/TapShield';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useDisplay } from '@/hooks/useDisplay';
+import { useToastLife } from '@/hooks/useToastLife';
 
 import Navigator from './Navigator';
 
@@ -15,6 +16,7 @@ import Navigator from './Navigator';
 export default function Shell(): ReactElement {
   const { palette, theme } = useDisplay();
   useAppLifecycle();
+  useToastLife();
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
@@ -22,8 +24,8 @@ export default function Shell(): ReactElement {
       <CrashBoundary>
         <Navigator />
       </CrashBoundary>
+      <FloatingToast />
       <Confirmation />
-      <Toast />
       <TapShield />
     </GestureHandlerRootView>
   );

@@ -4,7 +4,13 @@ import { atomWithLazy } from 'jotai/utils';
 import type { Entitlement } from '@/lib/types';
 import { purchaseService } from '@/services/purchaseService';
 import { cachedEntitlement } from '@/storage/purchaseRecords';
-import { entitlementAt, isUnlocked, mayAddPlan, NO_PURCHASE } from '@/utils/entitlement';
+import {
+  entitlementAt,
+  isUnlocked,
+  keepingExpiry,
+  mayAddPlan,
+  NO_PURCHASE
+} from '@/utils/entitlement';
 
 import { toastAtom } from './messages';
 import { planCountAtom } from './plans';
@@ -16,8 +22,8 @@ export const entitlementAtom = atomWithLazy(() =>
 export const mayAddPlanAtom = atom((get) => mayAddPlan(get(planCountAtom), get(entitlementAtom)));
 
 /** What was paid for holds even when it cannot be cached, as the store has its own record. */
-const keepEntitlementAtom = atom(null, (_, set, entitlement: Entitlement): void => {
-  const current = entitlementAt(entitlement, Date.now());
+const keepEntitlementAtom = atom(null, (get, set, entitlement: Entitlement): void => {
+  const current = keepingExpiry(entitlementAt(entitlement, Date.now()), get(entitlementAtom));
   cachedEntitlement.save(current);
   set(entitlementAtom, current);
 });
@@ -29,12 +35,22 @@ export const verifyEntitlementAtom = atom(null, async (get, set): Promise<void> 
   set(keepEntitlementAtom, verified);
 });
 
+/** A subscription can run out while the app is open. */
+export const noticeExpiryAtom = atom(null, async (get, set): Promise<void> => {
+  const entitlement = get(entitlementAtom);
+  if (entitlementAt(entitlement, Date.now()) !== entitlement) await set(verifyEntitlementAtom);
+});
+
 export const purchaseAtom = atom(
   null,
   async (_, set, productId: string): Promise<'done' | 'unreachable'> => {
     try {
       const result = await purchaseService.purchase(productId);
-      if (result !== 'cancelled') set(keepEntitlementAtom, result);
+      if (result === 'cancelled') return 'done';
+      set(keepEntitlementAtom, result);
+      const key =
+        result.status === 'lifetime' ? 'purchase.boughtLifetime' : 'purchase.boughtWeekly';
+      set(toastAtom, { key, staysTrue: true });
       return 'done';
     } catch {
       return 'unreachable';
@@ -51,6 +67,7 @@ export const restoreAtom = atom(null, async (get, set): Promise<boolean> => {
     return false;
   }
   const isRestored = isUnlocked(get(entitlementAtom));
-  set(toastAtom, { key: isRestored ? 'purchase.restored' : 'purchase.nothingToRestore' });
+  if (isRestored) set(toastAtom, { key: 'purchase.restored', staysTrue: true });
+  else set(toastAtom, { key: 'purchase.nothingToRestore' });
   return isRestored;
 });

@@ -2,6 +2,8 @@ import { atom } from 'jotai';
 
 import type { MessageKey } from '@/lib/strings/en';
 import type { BackupFault } from '@/utils/backup';
+import { refusalCause } from '@/utils/backupWording';
+import type { Translate } from '@/utils/translator';
 
 export type ToastMessage = {
   key: MessageKey;
@@ -9,6 +11,10 @@ export type ToastMessage = {
 
   /** A second line. */
   detail?: MessageKey | BackupFault;
+
+  /** It tells of something that has happened, which no later attempt makes untrue. */
+  staysTrue?: boolean;
+  undo?: () => void;
 };
 
 export const WRITE_FAILED: ToastMessage = {
@@ -16,9 +22,21 @@ export const WRITE_FAILED: ToastMessage = {
   detail: 'storage.writeFailedDetail'
 };
 
+/** The toast's line, and its second when it has one. */
+export function toastWords(t: Translate, { key, values, detail }: ToastMessage): string[] {
+  if (!detail) return [t(key, values)];
+  return [t(key, values), typeof detail === 'string' ? t(detail) : refusalCause(t, detail)];
+}
+
 export type Question = { title: string; body: string; yes: string; no: string };
 
 export const toastAtom = atom<ToastMessage | null>(null);
+
+/** For the start of any attempt, as the failure of the last one is about to be out of date. */
+export const withdrawFailureAtom = atom(null, (get, set): void => {
+  const toast = get(toastAtom);
+  if (toast && !toast.staysTrue && !toast.undo) set(toastAtom, null);
+});
 
 export const questionAtom = atom<(Question & { answer: (yes: boolean) => void }) | null>(null);
 

@@ -22,7 +22,11 @@ export const savePlanAtom = atom(
       await set(verifyEntitlementAtom);
       if (!get(mayAddPlanAtom)) return 'locked';
     }
-    if (!set(changePlansAtom, (stored) => withPlan(stored, plan))) return 'failed';
+    const isStored = set(changePlansAtom, {
+      change: (stored) => withPlan(stored, plan),
+      report: isNew ? undefined : () => ({ key: 'plan.edited' })
+    });
+    if (!isStored) return 'failed';
 
     const viewedDays = yearRange(get(yearAtom));
     const inViewedYear = createOccurrenceLookup([plan])(viewedDays).pop();

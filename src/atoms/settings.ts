@@ -5,7 +5,7 @@ import type { Settings } from '@/lib/types';
 import { loadSettings, saveSettings } from '@/storage/settingsStore';
 
 import { deviceAtom } from './device';
-import { toastAtom, WRITE_FAILED } from './messages';
+import { toastAtom, withdrawFailureAtom, WRITE_FAILED } from './messages';
 
 const loadedSettingsAtom = atomWithLazy(loadSettings);
 
@@ -13,6 +13,7 @@ const loadedSettingsAtom = atomWithLazy(loadSettings);
 export const settingsAtom = atom(
   (get) => get(loadedSettingsAtom),
   (get, set, change: Partial<Settings>): void => {
+    set(withdrawFailureAtom);
     if (saveSettings(change)) set(loadedSettingsAtom, { ...get(loadedSettingsAtom), ...change });
     else set(toastAtom, WRITE_FAILED);
   }

@@ -3,35 +3,43 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { deviceAtom } from '@/atoms/device';
-import { verifyEntitlementAtom } from '@/atoms/entitlement';
-import { reloadPlansAtom } from '@/atoms/plans';
+import { noticeExpiryAtom, verifyEntitlementAtom } from '@/atoms/entitlement';
+import { repairPlansAtom } from '@/atoms/plans';
 import { viewAtom, yearAtom } from '@/atoms/position';
-import { readClock, readDevice } from '@/platform/device';
+import { readDevice } from '@/platform/device';
 import { clearTemporaryFiles } from '@/platform/files';
 import { saveSettings } from '@/storage/settingsStore';
 
-const PAST_MIDNIGHT_MS = 500;
+// Every zone's day begins on a quarter of an hour, also where midnight is skipped or comes twice.
+const QUARTER_HOUR_MS = 15 * 60_000;
+const PAST_QUARTER_MS = 500;
 
-/** Keeps the app in step with the device: at launch, on resume and at midnight. */
+/** Keeps the app in step with the device: at launch, on resume and as the day changes. */
 export function useAppLifecycle(): void {
   const store = useStore();
 
   useEffect(() => {
-    let midnight: ReturnType<typeof setTimeout>;
+    let nextLook: ReturnType<typeof setTimeout>;
+
+    function lookAtClock(): void {
+      store.set(deviceAtom, readDevice());
+      store.set(noticeExpiryAtom);
+      clearTimeout(nextLook);
+      const untilQuarter = QUARTER_HOUR_MS - (Date.now() % QUARTER_HOUR_MS);
+      nextLook = setTimeout(lookAtClock, untilQuarter + PAST_QUARTER_MS);
+    }
 
     function refresh(): void {
-      store.set(deviceAtom, readDevice());
-      store.set(reloadPlansAtom);
+      lookAtClock();
+      store.set(repairPlansAtom);
       store.set(verifyEntitlementAtom);
-      clearTimeout(midnight);
-      midnight = setTimeout(refresh, readClock().endsInMs + PAST_MIDNIGHT_MS);
     }
 
     refresh();
     clearTemporaryFiles();
     const resume = AppState.addEventListener('change', (state) => state === 'active' && refresh());
     return () => {
-      clearTimeout(midnight);
+      clearTimeout(nextLook);
       resume.remove();
     };
   }, [store]);

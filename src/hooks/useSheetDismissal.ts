@@ -1,6 +1,6 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { useSetAtom } from 'jotai';
-import { type RefObject, useEffect, useRef } from 'react';
+import { type RefObject, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { confirmAtom, type Question } from '@/atoms/messages';
@@ -12,6 +12,7 @@ export const SHEET_SLIDE_MS = 240;
 
 type SheetDismissal = {
   sheetRef: RefObject<BottomSheet | null>;
+  isLeaving: boolean;
   dismiss: () => void;
 };
 
@@ -25,6 +26,8 @@ export function useSheetDismissal(questionBeforeLeaving?: () => Question | null)
   const latestQuestion = useLatest(questionBeforeLeaving);
   const sheetRef = useRef<BottomSheet>(null);
   const phase = useRef<'open' | 'leaving' | 'left'>('open');
+
+  const [isLeaving, setIsLeaving] = useState(false);
 
   useEffect(
     () =>
@@ -41,6 +44,7 @@ export function useSheetDismissal(questionBeforeLeaving?: () => Question | null)
           sheetRef.current?.expand();
           if (!(await confirm(question))) return void (phase.current = 'open');
         }
+        setIsLeaving(true);
         sheetRef.current?.close();
         setTimeout(() => {
           phase.current = 'left';
@@ -50,5 +54,5 @@ export function useSheetDismissal(questionBeforeLeaving?: () => Question | null)
     [routes, confirm, latestQuestion]
   );
 
-  return { sheetRef, dismiss: () => phase.current === 'open' && routes.goBack() };
+  return { sheetRef, isLeaving, dismiss: () => phase.current === 'open' && routes.goBack() };
 }

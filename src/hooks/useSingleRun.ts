@@ -1,12 +1,17 @@
+import { useSetAtom } from 'jotai';
 import { useRef } from 'react';
 
-/** Gives a runner that ignores a task while another is under way. */
+import { withdrawFailureAtom } from '@/atoms/messages';
+
+/** Gives a runner that ignores a task while another is under way, and clears the last failure. */
 export function useSingleRun(): (task: () => Promise<unknown>) => Promise<void> {
+  const withdrawFailure = useSetAtom(withdrawFailureAtom);
   const isRunning = useRef(false);
 
   return async (task) => {
     if (isRunning.current) return;
     isRunning.current = true;
+    withdrawFailure();
     try {
       await task();
     } finally {

@@ -7,6 +7,6 @@ export type Routes = {
   DayPlans: { day: Day };
   Paywall: undefined;
   Settings: undefined;
-  ImportConfirm: { plans: Plan[] };
+  ImportConfirm: { plans: Plan[]; source: 'file' | 'replaced' };
   Share: undefined;
 };

@@ -1,4 +1,5 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { LANGUAGES } from '@/lib/constants';
 import type { Day, Language } from '@/lib/types';
@@ -22,8 +23,14 @@ export type Device = {
 const LETTER_REGIONS = ['US', 'CA', 'MX', 'CL', 'CO', 'VE', 'PH'];
 const LARGEST_TEXT_SCALE = 1.5;
 
-export function readClock(epochMs = Date.now()): { day: Day; endsInMs: number } {
-  return localDay(epochMs, getCalendars()[0].timeZone);
+/** The calendar day that the device's clock shows at a moment. */
+export function dayAt(epochMs: number): Day {
+  return localDay(epochMs, getCalendars()[0].timeZone).day;
+}
+
+/** A browser cannot tell, and React Native Web then says yes. */
+export async function isScreenReaderOn(): Promise<boolean> {
+  return Platform.OS !== 'web' && AccessibilityInfo.isScreenReaderEnabled();
 }
 
 export function readDevice(): Device {
@@ -32,7 +39,7 @@ export function readDevice(): Device {
     LANGUAGES.filter((language) => language === languageCode)
   );
   return {
-    today: readClock().day,
+    today: dayAt(Date.now()),
     language: spoken[0] ?? 'en',
     region: locales[0].regionCode,
     firstWeekday: readFirstWeekday(),

@@ -6,6 +6,7 @@ export type PickedFile = { size: number; read: () => Promise<Uint8Array> };
 
 const FILE_TYPES = {
   json: { mimeType: 'application/json', UTI: 'public.json' },
+  txt: { mimeType: 'text/plain', UTI: 'public.plain-text' },
   png: { mimeType: 'image/png', UTI: 'public.png' },
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }
 };

@@ -11,7 +11,8 @@ export async function shareFile(name: FileName, uri: string): Promise<void> {
 }
 
 export function shareText(name: FileName, text: string): Promise<void> {
-  return shareFile(name, URL.createObjectURL(new Blob([text], { type: 'application/json' })));
+  const type = name.endsWith('.json') ? 'application/json' : 'text/plain';
+  return shareFile(name, URL.createObjectURL(new Blob([text], { type })));
 }
 
 export const clearTemporaryFiles: () => void = () => undefined;

@@ -20,7 +20,12 @@ async function getProducts(): Promise<Product[]> {
 async function getEntitlement(): Promise<Entitlement> {
   reachStore();
   const now = Date.now();
-  return { ...entitlementAt(accountPurchase.load() ?? NO_PURCHASE, now), lastVerifiedAt: now };
+  const recorded = accountPurchase.load() ?? NO_PURCHASE;
+  const current = entitlementAt(recorded, now);
+
+  // A real store has a clock of its own. This one can only remember what it has seen.
+  if (current.status !== recorded.status) accountPurchase.save(current);
+  return { ...current, lastVerifiedAt: now };
 }
 
 async function purchase(productId: string): Promise<Entitlement | 'cancelled'> {

@@ -1,85 +1,128 @@
-import uuid from 'react-native-uuid';
-import { z } from 'zod';
-
 import type { Plan } from '@/lib/types';
 import { appStore } from '@/platform/keyValue';
-import { readSafetyCopy, writeSafetyCopy } from '@/platform/safetyCopy';
+import { writeSafetyCopy } from '@/platform/safetyCopy';
 import { fitsInBackup } from '@/utils/backup';
 import { checkPlans } from '@/utils/planList';
+import { type StoredList, writeStoredList } from '@/utils/storedList';
 
-import { parseStored } from './records';
+import { PLANS_KEY, type Survey, surveyPlans } from './planSources';
+import { keepReplacedList } from './replacedList';
+import { dropRepeatsSetAside, loadSetAside, markRecovered, setAside } from './setAside';
+
+export type PlanReading = Pick<Survey, 'plans' | 'revision' | 'trouble'>;
+
+export type PlanChange = (stored: Plan[]) => Plan[];
+
+export type Refusal = 'failed' | 'invalid' | 'overLimit' | 'newerVersion';
 
 export type PlanWrite =
-  | { outcome: 'saved' | 'savedWithoutCopy'; plans: Plan[]; countBefore: number }
-  | { outcome: 'failed' | 'overLimit' };
+  | { refusal: Refusal }
+  | {
+      before: Plan[];
+      after: PlanReading;
+      hasCopy: boolean;
 
-type Reading = { plans?: Plan[]; unreadable: string[]; threw: boolean };
+      /** After a change that kept the list it replaced, puts back the one that was kept before. */
+      restoreKept?: () => void;
+    };
 
-const KEY = 'plans';
-const VERSION = 1;
+// Every write reads first. While MMKV holds the same sound text, that read costs one comparison.
+let latest: Survey | undefined;
 
-const storedSchema = z.object({
-  version: z.literal(VERSION),
-  plans: z.custom<unknown[]>(Array.isArray)
-});
-
-// Every write reads first. Text that was checked before is not checked again.
-let lastChecked: { text: string; plans: Plan[] } | undefined;
-
-function parsePlans(text: string): Plan[] | undefined {
-  if (lastChecked?.text === text) return lastChecked.plans;
-  const stored = parseStored(text, storedSchema);
-  const checked = stored && checkPlans(stored.plans);
-  if (!checked || 'fault' in checked) return undefined;
-  lastChecked = { text, plans: checked.plans };
-  return checked.plans;
-}
-
-/** Reads MMKV, and the safety copy only when MMKV's list is missing or invalid. */
-function read(): Reading {
-  const reading: Reading = { unreadable: [], threw: false };
-  for (const readText of [() => appStore.getString(KEY), readSafetyCopy]) {
-    try {
-      const text = readText();
-      if (text === undefined) continue;
-      reading.plans = parsePlans(text);
-      if (reading.plans) break;
-      reading.unreadable.push(text);
-    } catch {
-      reading.threw = true;
+function survey(): Survey {
+  try {
+    if (latest?.saved && !latest.trouble && latest.saved.text === appStore.getString(PLANS_KEY)) {
+      return latest;
     }
+  } catch {
+    // The full survey meets the same error, and reports it.
   }
-  return reading;
+  return (latest = surveyPlans(latest?.saved));
 }
 
-/** Gives null when plans were stored and cannot be read. It never writes. */
-export function loadPlans(): Plan[] | null {
-  const { plans, unreadable, threw } = read();
-  return plans ?? (threw || unreadable.length > 0 ? null : []);
+/** Returns whether it was written. */
+function refreshCopy(text: string): boolean {
+  try {
+    writeSafetyCopy(text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Never writes. */
+export function loadPlans(): PlanReading {
+  return survey();
+}
+
+/** For a launch or a resume: reads every place that holds the plans, and brings them into step. */
+export function repairPlans(): PlanReading {
+  const found = (latest = surveyPlans(latest?.saved));
+  const { trouble, saved, isCopyStale } = found;
+  if (!trouble && saved && isCopyStale) refreshCopy(saved.text);
+  if (trouble !== 'copyUsed' && trouble !== 'recovered') return found;
+  const write = changeStoredPlans((plans) => plans);
+  return 'refusal' in write ? found : { ...write.after, trouble };
+}
+
+/** Every text that could not be read, whether it has been set aside yet or not. */
+export function loadUnreadable(): string[] {
+  const { damaged, carried } = survey();
+  return [...new Set([...loadSetAside(), ...carried, ...damaged.map(({ text }) => text)])];
+}
+
+/** Sets the damaged lists aside. Gives what the new list must carry, where there is no room. */
+function clearWay({ saved, damaged, carried }: Survey): string[] {
+  if (saved?.revision === undefined) dropRepeatsSetAside();
+  const unplaced = damaged.filter(({ text }) => !setAside(text));
+  return [...new Set([...carried, ...unplaced.flatMap(({ unreadable }) => unreadable)])];
+}
+
+/** An empty list, or one replaced by its like, must not push out the list that is kept. */
+function keepIfLost(before: Plan[], afterJson: string, revision: number): (() => void) | undefined {
+  const beforeJson = JSON.stringify(before);
+  if (before.length === 0 || beforeJson === afterJson) return undefined;
+  return keepReplacedList(writeStoredList(beforeJson, revision, []));
 }
 
 /** Applies a change to what is stored now, in one write, so it happens wholly or not at all. */
-export function changeStoredPlans(change: (stored: Plan[]) => Plan[]): PlanWrite {
-  const { plans: stored = [], unreadable, threw } = read();
+export function changeStoredPlans(change: PlanChange, keepsReplaced = false): PlanWrite {
+  const stored = survey();
+  if (stored.trouble === 'newerVersion') return { refusal: 'newerVersion' };
+  if (stored.trouble === 'unopened') return { refusal: 'failed' };
 
-  // What could not even be fetched cannot be set aside, so it must not be written over.
-  if (threw) return { outcome: 'failed' };
-
-  const plans = change(stored);
-  if (!fitsInBackup(plans)) return { outcome: 'overLimit' };
-  const text = JSON.stringify({ version: VERSION, plans });
-  try {
-    for (const damaged of unreadable) appStore.set(`${KEY}.unreadable.${uuid.v4()}`, damaged);
-    appStore.set(KEY, text);
-  } catch {
-    return { outcome: 'failed' };
+  const before = stored.plans;
+  const checked = checkPlans(change([...before]), new Set(before));
+  if ('fault' in checked) {
+    return { refusal: checked.fault.cause === 'tooManyPlans' ? 'overLimit' : 'invalid' };
   }
-  lastChecked = { text, plans };
+  const { plans } = checked;
+  const plansJson = JSON.stringify(plans);
+  if (!fitsInBackup(plans, plansJson)) return { refusal: 'overLimit' };
 
+  const revision = stored.revision + 1;
+  let saved: StoredList;
+  let restoreKept: (() => void) | undefined;
   try {
-    writeSafetyCopy(text);
-    return { outcome: 'saved', plans, countBefore: stored.length };
+    const unreadable = clearWay(stored);
+    if (keepsReplaced) restoreKept = keepIfLost(before, plansJson, revision);
+    const text = writeStoredList(plansJson, revision, unreadable);
+    appStore.set(PLANS_KEY, text);
+    saved = { text, state: 'whole', revision, plans, unreadable };
   } catch {
-    return { outcome: 'savedWithoutCopy', plans, countBefore: stored.length };
+    restoreKept?.();
+    return { refusal: 'failed' };
   }
+
+  markRecovered();
+  const hasCopy = refreshCopy(saved.text);
+  latest = {
+    plans,
+    revision,
+    saved,
+    isCopyStale: !hasCopy,
+    damaged: [],
+    carried: saved.unreadable
+  };
+  return { before, after: latest, hasCopy, restoreKept };
 }

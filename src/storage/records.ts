@@ -9,15 +9,6 @@ export type StoredRecord<Value> = {
   save: (value: Value) => boolean;
 };
 
-/** Gives nothing for text that is not JSON of the schema's shape. */
-export function parseStored<Value>(text: string, schema: ZodType<Value>): Value | undefined {
-  try {
-    return schema.safeParse(JSON.parse(text)).data;
-  } catch {
-    return undefined;
-  }
-}
-
 /** A small record under a key of its own, so that damage to it costs nothing else. */
 export function storedRecord<Value>(
   store: MMKV,
@@ -26,7 +17,7 @@ export function storedRecord<Value>(
 ): StoredRecord<Value> {
   function load(): Value | undefined {
     try {
-      return parseStored(store.getString(key) ?? '', schema);
+      return schema.safeParse(JSON.parse(store.getString(key) ?? '')).data;
     } catch {
       return undefined;
     }

@@ -14,6 +14,15 @@ export function entitlementAt(entitlement: Entitlement, now: number): Entitlemen
   return hasLapsed ? { ...entitlement, status: 'expired' } : entitlement;
 }
 
+/** A week that has been seen to end stays ended when the clock is set back. A renewal ends later. */
+export function keepingExpiry(entitlement: Entitlement, known: Entitlement): Entitlement {
+  const isSameWeek =
+    entitlement.status === 'subscribed' && entitlement.expiresAt === known.expiresAt;
+  return isSameWeek && known.status === 'expired'
+    ? { ...entitlement, status: 'expired' }
+    : entitlement;
+}
+
 export function isUnlocked({ status }: Entitlement): boolean {
   return status === 'lifetime' || status === 'subscribed';
 }

@@ -3,27 +3,43 @@ import type { Plan } from '@/lib/types';
 
 import { PLAN_FAULTS, type PlanFault, planSchema } from './planSchema';
 
-export type ListFault =
-  | { cause: 'tooManyPlans' }
-  | { cause: PlanFault | 'field' | 'repeatedId'; number: number; title?: string; field?: string };
+export type WrongPlan = {
+  cause: PlanFault | 'field' | 'repeatedId';
+  number: number;
+  title?: string;
+  field?: string;
+  value?: string;
+};
+export type ListFault = WrongPlan | { cause: 'tooManyPlans' };
 
-/** Checks plans from outside, and stops at the first that is wrong. */
-export function checkPlans(items: unknown[]): { plans: Plan[] } | { fault: ListFault } {
+// What a person sees of a plan. The rest follows from these, or is bookkeeping.
+const SHOWN_FIELDS = ['title', 'kind', 'startDate', 'endDate', 'leavesDaysFree'] as const;
+
+function textAt(item: unknown, field: string): string | undefined {
+  const value = (item as Record<string, unknown> | null | undefined)?.[field];
+  return typeof value === 'string' ? value : undefined;
+}
+
+/** Checks plans, and stops at the first that is wrong. Those in `sound` have passed before. */
+export function checkPlans(
+  items: unknown[],
+  sound?: ReadonlySet<unknown>
+): { plans: Plan[] } | { fault: ListFault } {
   if (items.length > MAX_PLANS) return { fault: { cause: 'tooManyPlans' } };
 
   const plans = new Map<string, Plan>();
   for (const item of items) {
-    const { data, error } = planSchema.safeParse(item);
+    const { data, error } = sound?.has(item) ? { data: item as Plan } : planSchema.safeParse(item);
     if (data && !plans.has(data.id)) {
       plans.set(data.id, data);
       continue;
     }
-    const title = (item as { title?: unknown } | null)?.title;
-    const where = { number: plans.size + 1, title: typeof title === 'string' ? title : undefined };
+    const where = { number: plans.size + 1, title: textAt(item, 'title') };
     if (!error) return { fault: { ...where, cause: 'repeatedId' } };
     const [{ message, path }] = error.issues;
     const cause = PLAN_FAULTS.find((fault) => fault === message) ?? 'field';
-    return { fault: { ...where, cause, field: String(path[0] ?? 'id') } };
+    const field = String(path[0] ?? 'id');
+    return { fault: { ...where, cause, field, value: textAt(item, field) } };
   }
   return { plans: [...plans.values()] };
 }
@@ -38,4 +54,13 @@ export function withPlan(plans: Plan[], plan: Plan): Plan[] {
 export function mergePlans(plans: Plan[], incoming: Plan[]): Plan[] {
   const ids = new Set(plans.map(({ id }) => id));
   return [...plans, ...incoming.filter(({ id }) => !ids.has(id))];
+}
+
+/** The incoming plans that a merge would skip although they are not the same as the stored ones. */
+export function differingPlans(plans: Plan[], incoming: Plan[]): Plan[] {
+  const byId = new Map(plans.map((plan) => [plan.id, plan]));
+  return incoming.filter((plan) => {
+    const known = byId.get(plan.id);
+    return known && SHOWN_FIELDS.some((field) => known[field] !== plan[field]);
+  });
 }

@@ -62,5 +62,6 @@ export const planSchema = z
     if (message) issues.push({ code: 'custom', message, input: value });
   })
   .transform(({ leavesDaysFree, ...plan }): Plan =>
-    leavesDaysFree && !plan.repeatsYearly ? { ...plan, leavesDaysFree } : plan
+    // Frozen, so that a plan which has passed need never be checked again.
+    Object.freeze(leavesDaysFree && !plan.repeatsYearly ? { ...plan, leavesDaysFree } : plan)
   );

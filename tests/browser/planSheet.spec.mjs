@@ -84,6 +84,7 @@ test('a failed write says so and keeps the draft', async ({ app }) => {
   await expect(app.get('toast')).toContainText('Nothing has changed');
   await expect(app.all('bar-')).toHaveCount(0);
   await app.save('Lisbon');
+  expect(await app.get('toast').count()).toBe(0);
   expect(await app.storedPlans()).toHaveLength(1);
 });
 
@@ -94,6 +95,20 @@ test('a save keeps what a second tab has stored', async ({ app }) => {
   await app.save('Mine');
   expect((await app.storedPlans()).map(({ title }) => title)).toEqual(['Theirs', 'Mine']);
   await expect(app.bar('07', 'Theirs')).toBeVisible();
+});
+
+test('a long title without spaces is whole in the detail, with every row in sight', async ({
+  app
+}) => {
+  const title = 'W'.repeat(60);
+  await app.page.setViewportSize({ width: 320, height: 640 });
+  await app.open({ plans: [{ ...plan(title, '01-08', '01-12'), id: 'long' }] });
+  await app.tap('bar-2027-01-long');
+  const detail = app.get('plan-detail');
+  await expect(detail.getByText('Does not repeat')).toBeInViewport({ ratio: 0.99 });
+  const heading = detail.getByText(title);
+  await expect(heading).toBeInViewport({ ratio: 0.99 });
+  expect(await heading.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
 });
 
 test('Tab goes round inside the sheet', async ({ app }) => {

@@ -1,6 +1,7 @@
 // Where react-native-mmkv puts the app's records in a browser.
 export const KEYS = {
   plans: 'planner\\plans',
+  setAside: 'planner\\plans.unreadable.0b0e7a52-3c1d-4f6e-9a55-7d2c41f0a9b3',
   settings: 'planner\\settings',
   entitlement: 'planner\\entitlement',
   rating: 'planner\\rating',

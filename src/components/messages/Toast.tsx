@@ -1,65 +1,66 @@
-import { useAtom } from 'jotai';
+import { useSetAtom } from 'jotai';
 import { MotiView } from 'moti';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { toastAtom } from '@/atoms/messages';
+import { toastAtom, type ToastMessage, toastWords } from '@/atoms/messages';
 import { useDisplay } from '@/hooks/useDisplay';
-import { faultCause } from '@/utils/phrases';
+import { COLUMN_WIDTH } from '@/lib/constants';
 
+import Touchable from '../buttons/Touchable';
+import Glyph from '../text/Glyph';
 import Typography from '../text/Typography';
 
-const SHOWN_MS = 4000;
-const SHOWN_WITH_DETAIL_MS = 8000;
+const FADE_IN = { type: 'timing', duration: 160 } as const;
 
-export default function Toast(): ReactElement | null {
-  const insets = useSafeAreaInsets();
+export default function Toast({ message }: { message: ToastMessage }): ReactElement {
   const { palette, t } = useDisplay();
 
-  const [toast, setToast] = useAtom(toastAtom);
+  const setToast = useSetAtom(toastAtom);
 
-  const text = toast && t(toast.key, toast.values);
-  const detail =
-    toast?.detail &&
-    (typeof toast.detail === 'string' ? t(toast.detail) : faultCause(t, toast.detail));
+  const [text, detail] = toastWords(t, message);
 
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(`${text} ${detail ?? ''}`);
-    const timer = setTimeout(() => setToast(null), detail ? SHOWN_WITH_DETAIL_MS : SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast, text, detail, setToast]);
-
-  if (!toast) return null;
   return (
     <MotiView
       from={{ opacity: 0 }}
       animate={{ opacity: 1 }}
-      transition={{ type: 'timing', duration: 160 }}
-      style={{
-        position: 'absolute',
-        left: 16,
-        right: 16,
-        bottom: insets.bottom + 24,
-        alignItems: 'center',
-        pointerEvents: 'none'
-      }}
+      transition={FADE_IN}
+      style={{ width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' }}
     >
       <View
-        testID="toast"
-        role="alert"
-        className="max-w-column rounded-group px-4 py-3"
+        testID="toast-box"
+        className="flex-row items-center rounded-group pl-4"
         style={{ backgroundColor: palette.text }}
       >
-        <Typography variant="strong" color="group">
-          {text}
-        </Typography>
-        {detail && (
-          <Typography variant="caption" color="group">
-            {detail}
+        <View testID="toast" role="alert" className="flex-1 py-3">
+          <Typography variant="strong" color="group" maxScale={1.25}>
+            {text}
           </Typography>
+          {detail && (
+            <Typography variant="caption" color="group" maxScale={1.25}>
+              {detail}
+            </Typography>
+          )}
+        </View>
+        {message.undo && (
+          <Touchable
+            testID="toast-undo"
+            className="ml-2 min-h-11 justify-center self-stretch px-2"
+            onPress={message.undo}
+          >
+            <Typography variant="date" color="accentTint" maxScale={1.25}>
+              {t('undo.action')}
+            </Typography>
+          </Touchable>
         )}
+        <Touchable
+          testID="toast-close"
+          aria-label={t('toast.close')}
+          className="h-11 w-11 items-center justify-center"
+          onPress={() => setToast(null)}
+        >
+          <Glyph name="close" size={20} color={palette.group} />
+        </Touchable>
       </View>
     </MotiView>
   );

@@ -9,7 +9,7 @@ import Typography from '../text/Typography';
 
 export default function CrashPage({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useDisplay();
-  const handleExport = useBackupExport();
+  const { handleExport } = useBackupExport();
 
   return (
     <View testID="crash-page" className="w-full max-w-column flex-1 justify-center self-center p-6">

@@ -7,9 +7,11 @@ import { useDisplay } from '@/hooks/useDisplay';
 import { useRoutes } from '@/hooks/useRoutes';
 
 import RoundButton from '../buttons/RoundButton';
+import ToastSlot from '../messages/ToastSlot';
 import Typography from '../text/Typography';
 
 const FADE = { position: 'absolute', top: 0, left: 0, right: 0, height: 12 } as const;
+const TOAST_GAP = 8;
 
 /** A pushed screen: Back and a large title, then content that fades as it scrolls under them. */
 export default function Page(props: { title: string; children: ReactNode }): ReactElement {
@@ -31,6 +33,7 @@ export default function Page(props: { title: string; children: ReactNode }): Rea
         </ScrollView>
         <LinearGradient colors={[palette.page, `${palette.page}00`]} style={FADE} />
       </View>
+      <ToastSlot className="px-4 pt-2" style={{ marginBottom: insets.bottom + TOAST_GAP }} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { FlatList, View } from 'react-native';
 
 import { lookupAtom } from '@/atoms/plans';
 import { useDisplay } from '@/hooks/useDisplay';
+import { useLeaveWhen } from '@/hooks/useLeaveWhen';
 import { useRoutes } from '@/hooks/useRoutes';
 import type { Day, PlanOccurrence } from '@/lib/types';
 import { yearOf } from '@/utils/days';
@@ -24,6 +25,8 @@ export default function DayPlansSheet({ day }: { day: Day }): ReactElement {
   const { palette, dates, t } = useDisplay();
 
   const occurrences = useAtomValue(lookupAtom)(singleDay(day));
+
+  useLeaveWhen(occurrences.length === 0);
 
   function renderRow({ item }: { item: PlanOccurrence }): ReactElement {
     return (

@@ -1,8 +1,11 @@
-import type { ReactElement } from 'react';
+import { useAtomValue } from 'jotai';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { plansAtom } from '@/atoms/plans';
 import { useDeletePlan } from '@/hooks/plan/useDeletePlan';
 import { useDisplay } from '@/hooks/useDisplay';
+import { useLeaveWhen } from '@/hooks/useLeaveWhen';
 import { useRoutes } from '@/hooks/useRoutes';
 import type { PlanOccurrence } from '@/lib/types';
 import { fromIso, yearOf } from '@/utils/days';
@@ -17,31 +20,43 @@ import Group from '../views/Group';
 import Row from '../views/Row';
 import KindBadge from './KindBadge';
 
+const BADGE_SIZE = 52;
+const BUTTONS_HEIGHT = 72;
+
+/** A title of one line over three rows. The sheet grows to whatever layout then finds. */
+const USUAL_FACTS_HEIGHT = 224;
+
 export default function DetailSheet({ occurrence }: { occurrence: PlanOccurrence }): ReactElement {
   const routes = useRoutes();
-  const { dates, today, t } = useDisplay();
+  const { dates, textScale, today, t } = useDisplay();
   const deletePlan = useDeletePlan();
+
+  const plans = useAtomValue(plansAtom);
+
+  const [factsHeight, setFactsHeight] = useState(USUAL_FACTS_HEIGHT);
 
   const { plan } = occurrence;
   const since = yearOf(fromIso(plan.startDate));
 
-  async function handleDelete(): Promise<void> {
-    if (await deletePlan(plan)) routes.goBack();
-  }
+  // It has been deleted, or Undo has taken back the edit or the import that it came from.
+  useLeaveWhen(!plans.some(({ id, updatedAt }) => id === plan.id && updatedAt === plan.updatedAt));
 
   return (
     <Sheet
       testID="plan-detail"
       closeTestID="back"
       title={t(`kind.${plan.kind}`)}
-      contentHeight={plan.title.length > 36 ? 360 : 316}
+      contentHeight={factsHeight + BUTTONS_HEIGHT}
     >
-      <ScrollView>
+      <ScrollView onContentSizeChange={(_, height) => setFactsHeight(height / textScale)}>
         <View className="flex-row items-center gap-3 pb-4 pt-1">
-          <KindBadge kind={plan.kind} size={52} />
-          <Typography role="heading" variant="title" className="flex-1">
-            {shownTitle(plan.title)}
-          </Typography>
+          <KindBadge kind={plan.kind} size={BADGE_SIZE} />
+          {/* The box gives the text a width to break a long word at. */}
+          <View className="flex-1">
+            <Typography role="heading" variant="title">
+              {shownTitle(plan.title)}
+            </Typography>
+          </View>
         </View>
         <Group>
           <Row text={dates.range(occurrence, { weekdays: true })} />
@@ -58,7 +73,7 @@ export default function DetailSheet({ occurrence }: { occurrence: PlanOccurrence
           testID="detail-delete"
           look="danger"
           text={t('plan.delete')}
-          onPress={handleDelete}
+          onPress={() => deletePlan(plan)}
         />
         <WideButton
           testID="detail-edit"

@@ -1,15 +1,17 @@
-import { useAtomValue } from 'jotai';
+import { useStore } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { mayAddPlanAtom } from '@/atoms/entitlement';
 import type { Question } from '@/atoms/messages';
+import { planCountAtom } from '@/atoms/plans';
 import { usePlanForm } from '@/hooks/plan/usePlanForm';
 import { useDisplay } from '@/hooks/useDisplay';
+import { useEntitlement } from '@/hooks/useEntitlement';
 import { COLUMN_WIDTH, MARGIN } from '@/lib/constants';
 import type { Routes } from '@/lib/routes';
 import { CAN_FOCUS_ON_MOUNT } from '@/platform/focus';
 import { useScreenSize } from '@/platform/screenSize';
+import { mayAddPlan } from '@/utils/entitlement';
 
 import RoundButton from '../buttons/RoundButton';
 import Sheet from '../sheets/Sheet';
@@ -27,20 +29,22 @@ const SHORT_SCREEN = 740;
 
 export default function PlanSheet(params: Routes['PlanEditor']): ReactElement {
   const { opened, range } = params;
+  const store = useStore();
   const screen = useScreenSize();
   const insets = useSafeAreaInsets();
   const { textScale, t } = useDisplay();
   const form = usePlanForm(params);
-
-  const mayAddPlan = useAtomValue(mayAddPlanAtom);
+  const entitlement = useEntitlement();
 
   // Saving the fifth plan must not flash the notice as the sheet slides away.
-  const [openedLocked] = useState(!opened && !mayAddPlan);
+  const [countBefore] = useState(() => store.get(planCountAtom));
   const [canFocus, setCanFocus] = useState(CAN_FOCUS_ON_MOUNT);
 
   const { control } = form;
   const isShort = screen.height - insets.top - insets.bottom < SHORT_SCREEN;
   const startsWithTitle = range !== undefined;
+  const isLocked = !opened && !mayAddPlan(countBefore, entitlement);
+  const limit = entitlement.status === 'expired' ? 'plan.subscriptionEnded' : 'plan.limitAhead';
 
   function questionBeforeLeaving(): Question | null {
     if (!form.hasUnsavedChanges()) return null;
@@ -57,12 +61,7 @@ export default function PlanSheet(params: Routes['PlanEditor']): ReactElement {
       testID="plan-sheet"
       closeTestID="plan-close"
       title={t(opened ? 'plan.editing' : 'plan.new')}
-      subtitle={
-        <HeaderNote
-          control={control}
-          notice={openedLocked && !mayAddPlan ? t('plan.limitAhead') : undefined}
-        />
-      }
+      subtitle={<HeaderNote control={control} notice={isLocked ? t(limit) : undefined} />}
       action={
         <RoundButton
           testID="plan-save"

@@ -1,12 +1,15 @@
 import { useAtomValue, useSetAtom } from 'jotai';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
-import { entitlementAtom, restoreAtom, verifyEntitlementAtom } from '@/atoms/entitlement';
+import { restoreAtom } from '@/atoms/entitlement';
 import { toastAtom } from '@/atoms/messages';
 import { planCountAtom } from '@/atoms/plans';
 import { useDisplay } from '@/hooks/useDisplay';
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { useRoutes } from '@/hooks/useRoutes';
+import { useSingleRun } from '@/hooks/useSingleRun';
 import { FREE_PLANS } from '@/lib/constants';
-import { readClock } from '@/platform/device';
+import { dayAt } from '@/platform/device';
 import { ratingPrompt } from '@/services/ratingPrompt';
 import { isUnlocked } from '@/utils/entitlement';
 import { singleDay } from '@/utils/ranges';
@@ -15,22 +18,20 @@ import Group from '../views/Group';
 import Row from '../views/Row';
 
 export default function PurchaseSettings(): ReactElement {
+  const routes = useRoutes();
   const { dates, t } = useDisplay();
+  const entitlement = useEntitlement();
+  const runOnce = useSingleRun();
 
   const count = useAtomValue(planCountAtom);
-  const entitlement = useAtomValue(entitlementAtom);
-  const verify = useSetAtom(verifyEntitlementAtom);
   const restore = useSetAtom(restoreAtom);
   const showToast = useSetAtom(toastAtom);
 
+  const { status, expiresAt } = entitlement;
   const countsFree = count <= FREE_PLANS && !isUnlocked(entitlement);
-  const lastDay = singleDay(readClock(entitlement.expiresAt ?? 0).day);
-
-  // A subscription can run out while the app is open.
-  useEffect(() => void verify(), [verify]);
 
   function handleRate(): void {
-    ratingPrompt.request().catch(() => showToast({ key: 'rating.failed' }));
+    runOnce(() => ratingPrompt.request()).catch(() => showToast({ key: 'rating.failed' }));
   }
 
   return (
@@ -43,9 +44,20 @@ export default function PurchaseSettings(): ReactElement {
       <Row
         testID="entitlement-status"
         text={t('settings.purchase')}
-        value={t(`status.${entitlement.status}`, { date: dates.range(lastDay) })}
+        value={t(`status.${status}`, { date: dates.range(singleDay(dayAt(expiresAt ?? 0))) })}
       />
-      <Row testID="restore-purchases" text={t('settings.restore')} onPress={() => restore()} />
+      {status !== 'lifetime' && (
+        <Row
+          testID="open-paywall"
+          text={t(status === 'subscribed' ? 'paywall.lifetime' : 'paywall.open')}
+          onPress={() => routes.navigate('Paywall')}
+        />
+      )}
+      <Row
+        testID="restore-purchases"
+        text={t('settings.restore')}
+        onPress={() => runOnce(restore)}
+      />
       <Row testID="rate-app" text={t('settings.rate')} onPress={handleRate} />
     </Group>
   );

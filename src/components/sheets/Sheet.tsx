@@ -12,6 +12,7 @@ import { keepTabWithin } from '@/platform/focus';
 import { useScreenSize } from '@/platform/screenSize';
 import { clamp } from '@/utils/numbers';
 
+import ToastSlot from '../messages/ToastSlot';
 import SheetHeader, {
   SHEET_HEADER_HEIGHT,
   type SheetHeading,
@@ -32,6 +33,9 @@ type SheetProps = SheetHeading & {
 
 const SLIDE = { duration: SHEET_SLIDE_MS };
 
+/** A toast of four lines, with its margins. With less room above it, a sheet takes the toast in. */
+const TOAST_ROOM = 120;
+
 /** A bottom sheet that is the whole of a transparent route. */
 export default function Sheet(props: SheetProps): ReactElement {
   const { testID, contentHeight, onRisen, questionBeforeLeaving, children, ...heading } = props;
@@ -39,7 +43,7 @@ export default function Sheet(props: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { palette, textScale, reducesMotion } = useDisplay();
   const covered = useKeyboardCover();
-  const { sheetRef, dismiss } = useSheetDismissal(questionBeforeLeaving);
+  const { sheetRef, isLeaving, dismiss } = useSheetDismissal(questionBeforeLeaving);
 
   const handleTapOutside = useGuardedPress(dismiss);
 
@@ -49,6 +53,7 @@ export default function Sheet(props: SheetProps): ReactElement {
   const wanted = SHEET_HEADER_HEIGHT + contentHeight * textScale + insets.bottom;
   const height = Math.min(wanted, screen.height - topGap);
   const snapPoints = useMemo(() => [height], [height]);
+  const hasRoomAbove = screen.height - insets.top - height >= TOAST_ROOM * textScale;
 
   useEffect(() => (areaRef.current ? keepTabWithin(areaRef.current) : undefined), []);
 
@@ -85,9 +90,20 @@ export default function Sheet(props: SheetProps): ReactElement {
             style={{ height: height - SHEET_HEADER_HEIGHT, paddingBottom: covered }}
           >
             {children}
+            {!hasRoomAbove && <ToastSlot isHidden={isLeaving} skipsEarlier className="pb-2" />}
           </View>
         </SlidingPanel>
       </SheetHeadingContext>
+      {hasRoomAbove && (
+        <ToastSlot
+          isHidden={isLeaving}
+          className="absolute inset-x-4 pb-2"
+          style={{ bottom: height }}
+        />
+      )}
+      {isLeaving && (
+        <View testID="sheet-leaving" className="absolute inset-0" style={STOPS_TOUCHES} />
+      )}
     </View>
   );
 }

@@ -12,43 +12,57 @@ type RowProps = {
   value?: string;
   color?: ColorName;
 
-  /** On the row when it can be tapped, and otherwise on its value. */
+  /** On the value of a row that cannot be tapped, and otherwise on the row. */
   testID?: string;
   onPress?: () => void;
 };
 
-const ROW_CLASSES = 'min-h-[50px] flex-row items-center gap-3 py-2';
+// A value with no room beside its text goes under it, so that neither is squeezed.
+const ROW_CLASSES = 'min-h-[50px] justify-center py-2';
+const LINE_CLASSES = 'flex-row flex-wrap items-center justify-between gap-x-3';
 
 export default function Row({ text, hint, value, color, testID, onPress }: RowProps): ReactElement {
+  const isIdOnValue = !onPress && value !== undefined;
+
   const content = (
     <>
-      <View className="shrink grow">
-        <Typography variant="body" color={color ?? (onPress ? 'accent' : 'text')}>
+      <View className={LINE_CLASSES}>
+        <Typography
+          variant="body"
+          color={color ?? (onPress ? 'accent' : 'text')}
+          className="max-w-full"
+        >
           {text}
         </Typography>
-        {hint && (
-          <Typography variant="caption" color="second">
-            {hint}
+        {value && (
+          <Typography
+            testID={isIdOnValue ? testID : undefined}
+            variant="strong"
+            color="second"
+            className="max-w-full"
+          >
+            {value}
           </Typography>
         )}
       </View>
-      {value && (
-        <Typography
-          testID={onPress ? undefined : testID}
-          variant="strong"
-          color="second"
-          className="shrink text-right"
-        >
-          {value}
+      {hint && (
+        <Typography variant="caption" color="second">
+          {hint}
         </Typography>
       )}
     </>
   );
 
-  if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;
+  if (onPress) {
+    return (
+      <Touchable testID={testID} className={ROW_CLASSES} onPress={onPress}>
+        {content}
+      </Touchable>
+    );
+  }
   return (
-    <Touchable testID={testID} className={ROW_CLASSES} onPress={onPress}>
+    <View testID={isIdOnValue ? undefined : testID} className={ROW_CLASSES}>
       {content}
-    </Touchable>
+    </View>
   );
 }

@@ -20,6 +20,12 @@ export function useDeletePlan(): (plan: Plan) => Promise<boolean> {
       yes: t('plan.delete'),
       no: t('cancel')
     });
-    return isSure && changePlans((stored) => stored.filter(({ id }) => id !== plan.id));
+    return (
+      isSure &&
+      changePlans({
+        change: (stored) => stored.filter(({ id }) => id !== plan.id),
+        report: () => ({ key: 'plan.deleted' })
+      })
+    );
   };
 }

@@ -1,10 +1,32 @@
 export const settings = {
-  'storage.readFailed': 'Your plans couldn’t be read.',
-  'storage.readFailedDetail': 'The stored data is kept. You can import a backup from the menu.',
+  'storage.damaged': 'Your plans couldn’t be read.',
+  'storage.partlyDamaged': 'Some of your plans couldn’t be read.',
+  'storage.damagedDetail':
+    'What was stored is kept. You can export it, or import a backup, in Settings.',
+  'storage.unopened': 'Your plans couldn’t be opened.',
+  'storage.unopenedDetail': 'They are left as they are. Close the app and open it again.',
+  'storage.newerVersion': 'Your plans were saved by a newer version.',
+  'storage.newerVersionDetail': 'Update the app to see and change them. They are left as they are.',
+  'storage.copyUsed': 'Your plans were restored from the safety copy.',
+  'storage.copyUsedDetail': 'Check that your latest changes are there.',
+  'storage.recovered': 'Plans that couldn’t be read before are back.',
+  'storage.recoveredDetail': 'They have been added to your calendar.',
   'storage.writeFailed': 'Couldn’t save. Nothing has changed.',
   'storage.writeFailedDetail': 'Storage may be full or too small. Free some space and try again.',
   'storage.overLimit': 'The app holds up to 20,000 plans and 10 MB.',
-  'storage.copyFailed': 'Saved, but the safety copy couldn’t be written. Export a backup.',
+  'storage.invalid': 'The app found a fault in that plan. Check its name and dates.',
+  'storage.copyFailed': 'The safety copy couldn’t be written. Export a backup.',
+  'unreadable.some': 'Some stored data couldn’t be read.',
+  'unreadable.named': {
+    one: 'A stored plan couldn’t be read: %{names}.',
+    other: 'Some stored plans couldn’t be read: %{names}.'
+  },
+  'unreadable.hint': 'The damaged text is kept on this phone.',
+  'unreadable.export': 'Export the damaged text',
+  'replaced.title': 'Replaced plans',
+  'replaced.bringBack': 'Bring back replaced plans',
+  'replaced.hint': 'The plans that you had before the last Replace all.',
+  'replaced.unreadable': 'The replaced plans couldn’t be read.',
 
   'settings.title': 'Settings',
   'settings.appearance': 'Appearance',
@@ -30,32 +52,58 @@ export const settings = {
   'backup.exportFailed': 'The backup couldn’t be exported.',
   'backup.openFailed': 'The file couldn’t be opened.',
   'backup.invalid': "This file isn't a valid backup.",
-  'import.found': { one: 'This file has 1 plan.', other: 'This file has %{count} plans.' },
+  'import.found.file': { one: 'This file has 1 plan.', other: 'This file has %{count} plans.' },
+  'import.found.replaced': {
+    one: 'The replaced list has 1 plan.',
+    other: 'The replaced list has %{count} plans.'
+  },
+  'import.differing': {
+    one: '1 plan differs from the one on this phone: %{names}. Merge keeps the phone’s.',
+    other: '%{count} plans differ from those on this phone: %{names}. Merge keeps the phone’s.'
+  },
   'import.merge': 'Merge',
   'import.mergeHint': 'Keeps your plans and adds those that you don’t have.',
   'import.replace': 'Replace all',
-  'import.replaceHint': 'Removes your plans and keeps only those in the file.',
+  'import.replaceHint': 'Removes your plans and keeps only these.',
+  'import.replaceBody': 'You can bring your plans back in Settings, until the next Replace all.',
   'import.replaceTitle': {
     one: 'Replace your 1 plan with %{incoming}?',
     other: 'Replace your %{count} plans with %{incoming}?'
   },
   'import.replaced': { one: 'Imported 1 plan.', other: 'Imported %{count} plans.' },
   'import.merged': 'Added %{added}, skipped %{skipped}.',
-  'fault.tooLarge': 'It is larger than 10 MB.',
-  'fault.tooManyPlans': 'It has more than 20,000 plans.',
-  'fault.notJson': 'It is empty, cut short or not valid JSON in UTF-8.',
-  'fault.body': 'Its “version” is not a whole number, or its “plans” is not a list.',
-  'fault.format': 'It is not a Yearly Planner backup.',
+  'fault.tooLarge':
+    'It is larger than 10 MB, which no backup is. Choose the file that the app exported.',
+  'fault.tooManyPlans': 'It has more than 20,000 plans. Remove some from the file.',
+  'fault.empty': 'It is empty. Copy or export it again.',
+  'fault.utf16': 'It is saved as UTF-16. Save it as UTF-8 in a text editor.',
+  'fault.encoding':
+    'It is saved in an older encoding, such as Windows ANSI. Save it as UTF-8 in a text editor.',
+  'fault.cutShort': 'It is cut short. Copy or export it again.',
+  'fault.trailingComma':
+    'Line %{line} has a comma after the last item, near “%{near}”. Remove that comma.',
+  'fault.syntax':
+    'Line %{line} is not valid JSON, near “%{near}”. Check the quotes and commas there.',
+  'fault.version': 'Its “version” is missing or unknown. Set it to the number 1.',
+  'fault.noList': 'It has no “plans” list. Export it again.',
+  'fault.format': 'It is not a Yearly Planner backup. Choose a file made by Export backup.',
   'fault.newerVersion': 'It comes from a newer version. Update the app first.',
   'fault.plan': 'Plan %{number}',
   'fault.namedPlan': 'Plan %{number} (%{title})',
+  'fault.mend': 'Correct the file and import it again.',
   'fault.field': '%{plan} has no valid “%{field}”.',
+  'fault.kind': '%{plan} has the kind “%{value}”, which is not one of %{kinds}.',
   'fault.titleBlank': '%{plan} has no name.',
   'fault.titleLong': '%{plan} has a name of more than 60 characters.',
-  'fault.date': '%{plan} needs real dates from 1900 to 2100, written YYYY-MM-DD.',
+  'fault.dateYearLast':
+    '%{plan} has the date “%{value}”. With the year last, day and month are ambiguous: write YYYY-MM-DD.',
+  'fault.dateSpelling': '%{plan} has the date “%{value}”, which is not written YYYY-MM-DD.',
+  'fault.dateOutOfRange': '%{plan} has the date %{value}, outside the years 1900 to 2100.',
+  'fault.dateImpossible': '%{plan} has the date %{value}, which does not exist.',
   'fault.endsBeforeStart': '%{plan} ends before it starts.',
   'fault.tooLong': '%{plan} lasts more than 366 days.',
-  'fault.repeat': '%{plan} has a yearly repeat that does not match its kind.',
+  'fault.repeat':
+    '%{plan} has a “repeatsYearly” that does not match its kind: only birthdays and anniversaries repeat.',
   'fault.repeatedId': '%{plan} has the same id as an earlier plan.',
 
   'crash.title': 'Something went wrong',

@@ -19,7 +19,7 @@ export const picker: typeof english = {
   'picker.restore': 'Volver a las fechas guardadas: %{dates}',
   'picker.clear': 'Borrar',
   'picker.clearDates': 'Borrar las fechas',
-  'picker.tooLong': 'Un plan dura 366 días como máximo, así que empiezas de nuevo.',
+  'picker.tooLong': 'Un plan dura 366 días como máximo: aquí empieza otro periodo.',
   'picker.nextWeekend': 'Próximo finde libre',
   'picker.nextWeek': 'Próxima semana libre',
   'picker.noWeekend': 'No hay ningún finde libre en los próximos dos años.',

@@ -1,0 +1,14 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import { useEffect } from 'react';
+
+import { entitlementAtom, noticeExpiryAtom } from '@/atoms/entitlement';
+import type { Entitlement } from '@/lib/types';
+
+/** The entitlement, brought up to date as the screen opens. */
+export function useEntitlement(): Entitlement {
+  const noticeExpiry = useSetAtom(noticeExpiryAtom);
+
+  useEffect(() => void noticeExpiry(), [noticeExpiry]);
+
+  return useAtomValue(entitlementAtom);
+}
