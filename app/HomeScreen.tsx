@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { showsFreeDaysAtom } from '@/atoms/freeDays';
-import { planCountAtom } from '@/atoms/plans';
+import { isBlankSlateAtom } from '@/atoms/plans';
 import FreeSheet, { LOW_SHEET_HEIGHT } from '@/components/free/FreeSheet';
 import CalendarBody from '@/components/home/CalendarBody';
 import EmptyHint, { HINT_HEIGHT } from '@/components/home/EmptyHint';
@@ -17,7 +17,7 @@ export default function HomeScreen(): ReactElement {
   const { palette } = useDisplay();
 
   const showsFreeDays = useAtomValue(showsFreeDaysAtom);
-  const isEmpty = useAtomValue(planCountAtom) === 0;
+  const isEmpty = useAtomValue(isBlankSlateAtom);
 
   // The view shrinks to stay whole above the free days' sheet or the hint.
   const showsHint = isEmpty && !showsFreeDays;

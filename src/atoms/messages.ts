@@ -30,7 +30,13 @@ export function toastWords(t: Translate, { key, values, detail }: ToastMessage):
 
 export type Question = { title: string; body: string; yes: string; no: string };
 
-export const toastAtom = atom<ToastMessage | null>(null);
+const shownToastAtom = atom<ToastMessage | null>(null);
+
+/** Each showing is an object of its own, so that the same words said again count as new. */
+export const toastAtom = atom(
+  (get) => get(shownToastAtom),
+  (_, set, message: ToastMessage | null): void => set(shownToastAtom, message && { ...message })
+);
 
 /** For the start of any attempt, as the failure of the last one is about to be out of date. */
 export const withdrawFailureAtom = atom(null, (get, set): void => {

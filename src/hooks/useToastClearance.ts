@@ -1,15 +1,14 @@
 import { useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 
-import { footHeightsAtom } from '@/atoms/toastPlace';
+import { footHeightAtom } from '@/atoms/toastPlace';
 
 /** Keeps Home's toast above something that reaches this far up from the bottom of the screen. */
 export function useToastClearance(height: number): void {
-  const setHeights = useSetAtom(footHeightsAtom);
+  const setHeight = useSetAtom(footHeightAtom);
 
   useEffect(() => {
-    const mine = { height };
-    setHeights((heights) => [...heights, mine]);
-    return () => setHeights((heights) => heights.filter((other) => other !== mine));
-  }, [height, setHeights]);
+    setHeight(height);
+    return () => setHeight(0);
+  }, [height, setHeight]);
 }

@@ -25,7 +25,7 @@ const LARGEST_TEXT_SCALE = 1.5;
 
 /** The calendar day that the device's clock shows at a moment. */
 export function dayAt(epochMs: number): Day {
-  return localDay(epochMs, getCalendars()[0].timeZone).day;
+  return localDay(epochMs, getCalendars()[0].timeZone);
 }
 
 /** A browser cannot tell, and React Native Web then says yes. */

@@ -106,13 +106,10 @@ export function toIso(day: Day): string {
   return `${monthToIso(monthOf(day))}-${twoDigits(dayOfMonth(day))}`;
 }
 
-/** The calendar day that a clock in `zone` shows at `epochMs`, and how soon that day ends. */
-export function localDay(epochMs: number, zone: string | null): { day: Day; endsInMs: number } {
+/** The calendar day that a clock in `zone` shows at `epochMs`. */
+export function localDay(epochMs: number, zone: string | null): Day {
   const inSystemZone = DateTime.fromMillis(epochMs, FIXED_LOCALE);
   const inZone = inSystemZone.setZone(zone ?? 'system');
-  const moment = inZone.isValid ? inZone : inSystemZone;
-  return {
-    day: dayInMonth(moment.year * 12 + moment.month - 1, moment.day),
-    endsInMs: moment.plus({ days: 1 }).startOf('day').toMillis() - epochMs
-  };
+  const { year, month, day } = inZone.isValid ? inZone : inSystemZone;
+  return dayInMonth(year * 12 + month - 1, day);
 }

@@ -1,17 +1,14 @@
 import type { Day, DayRange, PlanOccurrence } from '@/lib/types';
 
-import type { BackupFault } from './backup';
 import { busyDayCount, type FreeRule } from './freeDays';
 import { isSeason } from './occurrences';
 import { dayCount } from './ranges';
-import { fitText } from './textFit';
 import { shownTitle } from './titles';
 import type { Translate } from './translator';
 
 // Sentences that are put together from several strings.
 
 const MOST_NAMES = 100;
-const QUOTED_TITLE_EMS = 20;
 
 function titleList(t: Translate, occurrences: PlanOccurrence[]): string {
   const plans = [...new Set(occurrences.map(({ plan }) => plan))];
@@ -66,12 +63,4 @@ export function countdown(t: Translate, { start, end }: DayRange, today: Day): s
   if (start > today) return t('countdown.ahead', { count: start - today });
   if (end < today) return t('countdown.ago', { count: today - end });
   return t(start === today ? 'countdown.today' : 'countdown.ongoing');
-}
-
-export function faultCause(t: Translate, fault: BackupFault): string {
-  if (!('number' in fault)) return t(`fault.${fault.cause}`);
-  const { number, field = '' } = fault;
-  const title = fitText(fault.title?.trim() ?? '', 1, QUOTED_TITLE_EMS);
-  const plan = t(title ? 'fault.namedPlan' : 'fault.plan', { number, title });
-  return t(`fault.${fault.cause}`, { plan, field });
 }

@@ -108,3 +108,13 @@ for (const [width, height] of [
     expect(await buttonsUnderToast(app, 'plan-sheet')).toEqual([]);
   });
 }
+
+test('on Home the toast stands clear of the free days, low or raised', async ({ app }) => {
+  await app.open({ plans: [plan('A', '01-06')] });
+  await remove(app, 'A');
+  await app.tap('free-toggle');
+  expect(await buttonsUnderToast(app)).toEqual([]);
+  await app.tap('free-grabber');
+  await app.get('free-yearly-switch').tap({ trial: true });
+  expect(await buttonsUnderToast(app)).toEqual([]);
+});

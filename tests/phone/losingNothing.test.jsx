@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { appStore } from '@/platform/keyValue';
 import { changeStoredPlans, loadPlans } from '@/storage/planStore';
 import { loadReplacedPlans } from '@/storage/replacedList';
-import * as geometry from '@/utils/monthGeometry';
+import * as geometry from '@/utils/month/monthGeometry';
 
 import storedV1 from '../fixtures/stored-v1.json';
 import { backupOf, plan, randomPlans } from '../support/plans.mjs';

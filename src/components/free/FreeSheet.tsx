@@ -7,6 +7,7 @@ import { chosenStartAtom, showsFreeDaysAtom } from '@/atoms/freeDays';
 import { jumpAtom } from '@/atoms/position';
 import { useBackAction } from '@/hooks/useBackAction';
 import { useDisplay } from '@/hooks/useDisplay';
+import { useToastClearance } from '@/hooks/useToastClearance';
 
 import SlidingPanel from '../sheets/SlidingPanel';
 import FreeSheetHandle, { FREE_HANDLE_HEIGHT } from './FreeSheetHandle';
@@ -35,6 +36,7 @@ export default function FreeSheet({ height }: { height: number }): ReactElement 
   );
 
   useBackAction(true, handleClose);
+  useToastClearance(snapPoints[stop]);
 
   useEffect(() => {
     // What was brought into sight must not lie behind the raised sheet.

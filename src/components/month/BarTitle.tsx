@@ -20,7 +20,7 @@ export default function BarTitle({ plan, label, origin, color }: BarTitleProps):
     <>
       {iconCentre && (
         <TileText
-          testID="bar-icon"
+          testID="icon-on-bar"
           style={{
             left: iconCentre.x - origin.left - fontSize / 2,
             top: iconCentre.y - origin.top - fontSize / 2,

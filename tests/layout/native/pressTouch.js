@@ -19,7 +19,7 @@ function responderPropsOf({ type, props, handle }) {
 /** One touch as React Native's responder system follows it, from the view that was hit. */
 export function beginPress(display, target, origin) {
   const lineage = lineageOf(target);
-  const responder = lineage.find(responderPropsOf);
+  let responder = lineage.find(responderPropsOf);
 
   function eventAt(point) {
     const { x: locationX, y: locationY } = fromScreen(target, point);
@@ -36,6 +36,10 @@ export function beginPress(display, target, origin) {
   // Touch events bubble through every ancestor, whichever is the responder.
   const bubble = (name, point) => lineage.forEach(({ props }) => props[name]?.(eventAt(point)));
 
+  /** The outermost ancestor that claims the touch before its descendants are asked. */
+  const captor = (name, point) => lineage.findLast(({ props }) => props[name]?.(eventAt(point)));
+
+  responder = captor('onStartShouldSetResponderCapture', origin) ?? responder;
   send('onResponderGrant', origin);
   bubble('onTouchStart', origin);
   let isOver = false;
@@ -43,6 +47,12 @@ export function beginPress(display, target, origin) {
   return {
     follow(point) {
       if (isOver) return;
+      const next = captor('onMoveShouldSetResponderCapture', point) ?? responder;
+      if (next !== responder) {
+        send('onResponderTerminate', point);
+        responder = next;
+        send('onResponderGrant', point);
+      }
       send('onResponderMove', point);
       bubble('onTouchMove', point);
     },
