@@ -7,6 +7,9 @@ const PORT = Number(process.env.TEST_PORT ?? 4817);
 export default defineConfig({
   testDir: 'tests/browser',
   fullyParallel: true,
+
+  // The tests mostly wait, for holds and slides, so the usual half would leave cores idle.
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 8000 },
