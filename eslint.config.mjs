@@ -59,6 +59,7 @@ export default tseslint.config(
       'import/no-duplicates': 'error',
       'import/no-restricted-paths': ['error', { zones }],
       'local/worklet-calls': 'error',
+      'no-restricted-imports': ['error', { name: 'zod', message: 'The app ships zod/mini.' }],
       'no-restricted-properties': [
         'error',
         ...NOT_IN_HERMES.map((property) => ({ property, message: 'Hermes lacks it.' }))

@@ -11,7 +11,6 @@ const SOURCE_PACKAGES = [
   'standard-navigation',
   '@?expo',
   'nativewind',
-  'moti',
   '@gorhom',
   'yoga-layout'
 ];

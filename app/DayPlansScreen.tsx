@@ -4,8 +4,6 @@ import type { ReactElement } from 'react';
 import DayPlansSheet from '@/components/plan/DayPlansSheet';
 import type { Routes } from '@/lib/routes';
 
-export default function DayPlansScreen({
-  route
-}: StackScreenProps<Routes, 'DayPlans'>): ReactElement {
+export function DayPlansScreen({ route }: StackScreenProps<Routes, 'DayPlans'>): ReactElement {
   return <DayPlansSheet day={route.params.day} />;
 }

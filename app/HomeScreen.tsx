@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { showsFreeDaysAtom } from '@/atoms/freeDays';
 import { isBlankSlateAtom } from '@/atoms/plans';
-import FreeSheet, { LOW_SHEET_HEIGHT } from '@/components/free/FreeSheet';
+import { FreeSheet, LOW_SHEET_HEIGHT } from '@/components/free/FreeSheet';
 import CalendarBody from '@/components/home/CalendarBody';
 import EmptyHint, { HINT_HEIGHT } from '@/components/home/EmptyHint';
 import HomeHeader from '@/components/home/HomeHeader';

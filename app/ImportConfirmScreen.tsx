@@ -6,7 +6,7 @@ import ImportChoices from '@/components/settings/ImportChoices';
 import { useDisplay } from '@/hooks/useDisplay';
 import type { Routes } from '@/lib/routes';
 
-export default function ImportConfirmScreen({
+export function ImportConfirmScreen({
   route
 }: StackScreenProps<Routes, 'ImportConfirm'>): ReactElement {
   const { t } = useDisplay();

@@ -7,14 +7,14 @@ import { useBackAction } from '@/hooks/useBackAction';
 import { useDisplay } from '@/hooks/useDisplay';
 import type { Routes } from '@/lib/routes';
 
-import DayPlansScreen from './DayPlansScreen';
+import { DayPlansScreen } from './DayPlansScreen';
 import HomeScreen from './HomeScreen';
-import ImportConfirmScreen from './ImportConfirmScreen';
-import PaywallScreen from './PaywallScreen';
-import PlanDetailScreen from './PlanDetailScreen';
-import PlanEditorScreen from './PlanEditorScreen';
-import SettingsScreen from './SettingsScreen';
-import ShareScreen from './ShareScreen';
+import { ImportConfirmScreen } from './ImportConfirmScreen';
+import { PaywallScreen } from './PaywallScreen';
+import { PlanDetailScreen } from './PlanDetailScreen';
+import { PlanEditorScreen } from './PlanEditorScreen';
+import { SettingsScreen } from './SettingsScreen';
+import { ShareScreen } from './ShareScreen';
 
 const Stack = createStackNavigator<Routes>();
 
@@ -33,6 +33,7 @@ const SHEET: StackNavigationOptions = {
   gestureEnabled: false
 };
 
+/** A screen's code runs when it is first needed. Metro can put off only a named import. */
 export default function Navigator(): ReactElement {
   const container = useNavigationContainerRef<Routes>();
   const { reducesMotion } = useDisplay();
@@ -49,14 +50,14 @@ export default function Navigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={reducesMotion ? CALM_PAGE : PAGE}>
         <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="ImportConfirm" component={ImportConfirmScreen} />
-        <Stack.Screen name="Share" component={ShareScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="ImportConfirm" getComponent={() => ImportConfirmScreen} />
+        <Stack.Screen name="Share" getComponent={() => ShareScreen} />
         <Stack.Group screenOptions={SHEET}>
-          <Stack.Screen name="PlanEditor" component={PlanEditorScreen} />
-          <Stack.Screen name="PlanDetail" component={PlanDetailScreen} />
-          <Stack.Screen name="DayPlans" component={DayPlansScreen} />
-          <Stack.Screen name="Paywall" component={PaywallScreen} />
+          <Stack.Screen name="PlanEditor" getComponent={() => PlanEditorScreen} />
+          <Stack.Screen name="PlanDetail" getComponent={() => PlanDetailScreen} />
+          <Stack.Screen name="DayPlans" getComponent={() => DayPlansScreen} />
+          <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

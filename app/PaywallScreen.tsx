@@ -1,1 +1,1 @@
-export { default } from '@/components/paywall/PaywallSheet';
+export { default as PaywallScreen } from '@/components/paywall/PaywallSheet';

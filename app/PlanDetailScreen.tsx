@@ -4,8 +4,6 @@ import type { ReactElement } from 'react';
 import DetailSheet from '@/components/plan/DetailSheet';
 import type { Routes } from '@/lib/routes';
 
-export default function PlanDetailScreen({
-  route
-}: StackScreenProps<Routes, 'PlanDetail'>): ReactElement {
+export function PlanDetailScreen({ route }: StackScreenProps<Routes, 'PlanDetail'>): ReactElement {
   return <DetailSheet occurrence={route.params} />;
 }

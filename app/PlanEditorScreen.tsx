@@ -4,8 +4,6 @@ import type { ReactElement } from 'react';
 import PlanSheet from '@/components/plan/PlanSheet';
 import type { Routes } from '@/lib/routes';
 
-export default function PlanEditorScreen({
-  route
-}: StackScreenProps<Routes, 'PlanEditor'>): ReactElement {
+export function PlanEditorScreen({ route }: StackScreenProps<Routes, 'PlanEditor'>): ReactElement {
   return <PlanSheet {...route.params} />;
 }

@@ -8,7 +8,7 @@ import StoreModeSetting from '@/components/settings/StoreModeSetting';
 import Typography from '@/components/text/Typography';
 import { useDisplay } from '@/hooks/useDisplay';
 
-export default function SettingsScreen(): ReactElement {
+export function SettingsScreen(): ReactElement {
   const { t } = useDisplay();
 
   return (

@@ -4,7 +4,7 @@ import Page from '@/components/pages/Page';
 import ShareForm from '@/components/share/ShareForm';
 import { useDisplay } from '@/hooks/useDisplay';
 
-export default function ShareScreen(): ReactElement {
+export function ShareScreen(): ReactElement {
   const { t } = useDisplay();
 
   return (

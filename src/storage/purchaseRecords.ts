@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 import type { Entitlement } from '@/lib/types';
 import { accountStore, appStore } from '@/platform/keyValue';
@@ -10,12 +10,12 @@ export const STORE_MODES = ['normal', 'unreachable', 'refuse'] as const;
 
 const entitlementSchema = z.object({
   status: z.enum(['free', 'lifetime', 'subscribed', 'expired']),
-  productId: z.string().nullable(),
-  expiresAt: z.number().nullable(),
+  productId: z.nullable(z.string()),
+  expiresAt: z.nullable(z.number()),
   lastVerifiedAt: z.number()
 });
 
-const ratingSchema = z.object({ savedPlans: z.number(), lastAskedAt: z.number().nullable() });
+const ratingSchema = z.object({ savedPlans: z.number(), lastAskedAt: z.nullable(z.number()) });
 
 export const cachedEntitlement = storedRecord<Entitlement>(
   appStore,

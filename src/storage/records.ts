@@ -1,5 +1,5 @@
 import type { MMKV } from 'react-native-mmkv';
-import type { ZodType } from 'zod';
+import type { ZodMiniType } from 'zod/mini';
 
 export type StoredRecord<Value> = {
   /** Gives nothing when the record is missing or damaged. */
@@ -13,7 +13,7 @@ export type StoredRecord<Value> = {
 export function storedRecord<Value>(
   store: MMKV,
   key: string,
-  schema: ZodType<Value>
+  schema: ZodMiniType<Value>
 ): StoredRecord<Value> {
   function load(): Value | undefined {
     try {

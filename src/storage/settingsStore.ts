@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 import {
   APPEARANCES,
@@ -16,13 +16,13 @@ import { storedRecord } from './records';
 
 // Each setting falls back alone, so one bad value keeps the others.
 const settingsSchema = z.object({
-  appearance: z.enum(APPEARANCES).catch('system'),
-  language: z.enum(['system', ...LANGUAGES]).catch('system'),
-  lastView: z.enum(VIEWS).catch('day'),
-  lastYear: z.int().min(FIRST_YEAR).max(LAST_YEAR).catch(FIRST_YEAR),
-  exportTheme: z.enum(THEMES).catch('light'),
-  exportFormat: z.enum(EXPORT_FORMATS).catch('story'),
-  yearlyPlansLeaveDayFree: z.boolean().catch(false)
+  appearance: z.catch(z.enum(APPEARANCES), 'system'),
+  language: z.catch(z.enum(['system', ...LANGUAGES]), 'system'),
+  lastView: z.catch(z.enum(VIEWS), 'day'),
+  lastYear: z.catch(z.int().check(z.gte(FIRST_YEAR), z.lte(LAST_YEAR)), FIRST_YEAR),
+  exportTheme: z.catch(z.enum(THEMES), 'light'),
+  exportFormat: z.catch(z.enum(EXPORT_FORMATS), 'story'),
+  yearlyPlansLeaveDayFree: z.catch(z.boolean(), false)
 });
 
 const record = storedRecord<Settings>(appStore, 'settings', settingsSchema);

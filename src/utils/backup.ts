@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 import { MAX_BACKUP_BYTES, MAX_PLANS } from '@/lib/constants';
 import type { Plan } from '@/lib/types';
@@ -32,7 +32,7 @@ const UTF_16_START = /^\uFFFD{0,2}[\s\0]*\{\0/;
 
 // Checked one after another, so that the first to fail names the cause.
 const formatSchema = z.object({ format: z.literal(FORMAT) });
-const newerSchema = z.object({ version: z.int().gt(VERSION) });
+const newerSchema = z.object({ version: z.int().check(z.gt(VERSION)) });
 const versionSchema = z.object({ version: z.literal(VERSION) });
 const listSchema = z.object({ plans: z.custom<unknown[]>(Array.isArray) });
 

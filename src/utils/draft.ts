@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 import { FIRST_YEAR, KINDS } from '@/lib/constants';
 import type { Day, DayRange, Kind, Plan, PlanOccurrence } from '@/lib/types';
@@ -88,13 +88,16 @@ function sinceFault(draft: ValidDraft, today: Day, opened?: PlanOccurrence): Dra
 }
 
 /** The picker can give only a valid range, so it need only be there. A message is a `DraftFault`. */
-export function draftSchemaFor(today: Day, opened?: PlanOccurrence): z.ZodType<ValidDraft, Draft> {
+export function draftSchemaFor(
+  today: Day,
+  opened?: PlanOccurrence
+): z.ZodMiniType<ValidDraft, Draft> {
   return z
     .object({
-      title: titleSchema.regex(VISIBLE, 'titleBlank'),
+      title: titleSchema.check(z.regex(VISIBLE, 'titleBlank')),
       kind: z.enum(KINDS),
-      range: z.custom<DayRange | null>().pipe(z.custom<DayRange>(Boolean, 'noDates')),
-      since: z.string().trim().nullable(),
+      range: z.pipe(z.custom<DayRange | null>(), z.custom<DayRange>(Boolean, 'noDates')),
+      since: z.nullable(z.string().check(z.trim())),
       leavesDaysFree: z.boolean()
     })
     .check(({ value, issues }) => {

@@ -1,5 +1,5 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 import { FIRST_YEAR, KINDS, LAST_YEAR, MAX_PLAN_DAYS, MAX_TITLE_LENGTH } from '@/lib/constants';
 import type { Plan } from '@/lib/types';
@@ -27,16 +27,13 @@ function isShortEnough(title: string): boolean {
 
 export const titleSchema = z
   .string()
-  .trim()
-  .min(1, 'titleBlank')
-  .refine(isShortEnough, 'titleLong');
+  .check(z.trim(), z.minLength(1, 'titleBlank'), z.refine(isShortEnough, 'titleLong'));
+
+const DATE_FAULT = { error: 'date', abort: true };
 
 const dateSchema = z.iso
-  .date({ error: 'date', abort: true })
-  .refine((iso) => iso >= `${FIRST_YEAR}` && iso < `${LAST_YEAR + 1}`, {
-    error: 'date',
-    abort: true
-  });
+  .date(DATE_FAULT)
+  .check(z.refine((iso) => iso >= `${FIRST_YEAR}` && iso < `${LAST_YEAR + 1}`, DATE_FAULT));
 
 function faultBetweenFields(plan: Omit<Plan, 'leavesDaysFree'>): PlanFault | null {
   const days = dayCount(storedRange(plan));
@@ -45,9 +42,9 @@ function faultBetweenFields(plan: Omit<Plan, 'leavesDaysFree'>): PlanFault | nul
   return plan.repeatsYearly === isYearlyKind(plan.kind) ? null : 'repeat';
 }
 
-export const planSchema = z
+const fieldsSchema = z
   .object({
-    id: z.string().min(1),
+    id: z.string().check(z.minLength(1)),
     title: titleSchema,
     kind: z.enum(KINDS),
     startDate: dateSchema,
@@ -55,13 +52,17 @@ export const planSchema = z
     repeatsYearly: z.boolean(),
     createdAt: z.number(),
     updatedAt: z.number(),
-    leavesDaysFree: z.boolean().nullish()
+    leavesDaysFree: z.nullish(z.boolean())
   })
   .check(({ value, issues }) => {
     const message = faultBetweenFields(value);
     if (message) issues.push({ code: 'custom', message, input: value });
-  })
-  .transform(({ leavesDaysFree, ...plan }): Plan =>
+  });
+
+export const planSchema = z.pipe(
+  fieldsSchema,
+  z.transform(({ leavesDaysFree, ...plan }): Plan =>
     // Frozen, so that a plan which has passed need never be checked again.
     Object.freeze(leavesDaysFree && !plan.repeatsYearly ? { ...plan, leavesDaysFree } : plan)
-  );
+  )
+);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/mini';
 
 import { MAX_PLANS } from '@/lib/constants';
 import type { Plan } from '@/lib/types';
@@ -29,12 +29,12 @@ const VERSION = 1;
 
 const wholeSchema = z.object({
   version: z.literal(VERSION),
-  revision: z.int().positive().optional(),
-  unreadable: z.array(z.string()).default([]),
+  revision: z.optional(z.int().check(z.positive())),
+  unreadable: z._default(z.array(z.string()), []),
   plans: z.custom<unknown[]>(Array.isArray)
 });
-const newerSchema = z.object({ version: z.int().gt(VERSION) });
-const idsSchema = z.object({ plans: z.array(z.object({ id: z.string().min(1) })) });
+const newerSchema = z.object({ version: z.int().check(z.gt(VERSION)) });
+const idsSchema = z.object({ plans: z.array(z.object({ id: z.string().check(z.minLength(1)) })) });
 
 // Quotes inside a title are escaped, so no title can look like the start of an object.
 const BEFORE_OBJECT = /(?=\{\s*"\w+"\s*:)/;

@@ -27,10 +27,10 @@ for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(re
   if (get) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
 }
 
-// Moti and the stack navigator touch deprecated exports as they load.
+// The stack navigator touches a deprecated export as it loads.
 const { warn } = console;
 console.warn = (text, ...rest) =>
-  /^(SafeAreaView|InteractionManager) has been deprecated/.test(text) || warn(text, ...rest);
+  /^InteractionManager has been deprecated/.test(text) || warn(text, ...rest);
 
 beforeEach(() => {
   const { getCalendars, getLocales } = require('expo-localization');

@@ -1,8 +1,8 @@
-import { MotiView } from 'moti';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Animated, View } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
+import { useEasedValue } from '@/hooks/useEasedValue';
 
 import Glyph from '../text/Glyph';
 import Typography from '../text/Typography';
@@ -24,6 +24,7 @@ const KNOB = { width: 22, height: 22, alignItems: 'center', justifyContent: 'cen
 export default function SwitchRow(props: SwitchRowProps): ReactElement {
   const { text, hint, testID, isOn, onChange } = props;
   const { palette } = useDisplay();
+  const translateX = useEasedValue(isOn ? 18 : 0);
 
   return (
     <Touchable
@@ -49,13 +50,14 @@ export default function SwitchRow(props: SwitchRowProps): ReactElement {
         className="w-11 rounded-full p-0.5"
         style={{ backgroundColor: isOn ? palette.accent : palette.past }}
       >
-        <MotiView
-          animate={{ translateX: isOn ? 18 : 0 }}
-          transition={{ type: 'timing', duration: 120 }}
-          style={[KNOB, { borderRadius: 11, backgroundColor: palette.group }]}
+        <Animated.View
+          style={[
+            KNOB,
+            { borderRadius: 11, backgroundColor: palette.group, transform: [{ translateX }] }
+          ]}
         >
           {!onChange && <Glyph name="lock" size={12} color={palette.second} />}
-        </MotiView>
+        </Animated.View>
       </View>
     </Touchable>
   );

@@ -19,7 +19,8 @@ export const LOW_SHEET_HEIGHT = FREE_HANDLE_HEIGHT + STRETCH_ROW_HEIGHT;
 
 const RAISED_SHARE = 0.85;
 
-export default function FreeSheet({ height }: { height: number }): ReactElement {
+/** Exported by name, so that start-up does not run bottom-sheet's code. */
+export function FreeSheet({ height }: { height: number }): ReactElement {
   const insets = useSafeAreaInsets();
   const store = useStore();
   const { palette } = useDisplay();

@@ -6,17 +6,17 @@ import type { Size } from '@/lib/types';
 
 import DayList from './DayList';
 import DragLabel from './DragLabel';
-import QuarterView from './QuarterView';
+import { QuarterView } from './QuarterView';
 import YearView from './YearView';
 
-const VIEW_COMPONENTS = { day: DayList, quarter: QuarterView, year: YearView };
-
 export default function CalendarBody(size: Size): ReactElement {
-  const ChosenView = VIEW_COMPONENTS[useAtomValue(viewAtom)];
+  const view = useAtomValue(viewAtom);
 
   return (
     <>
-      <ChosenView {...size} />
+      {view === 'day' && <DayList {...size} />}
+      {view === 'quarter' && <QuarterView {...size} />}
+      {view === 'year' && <YearView {...size} />}
       <DragLabel {...size} />
     </>
   );

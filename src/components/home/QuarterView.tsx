@@ -13,7 +13,8 @@ import HoldArea from '../views/HoldArea';
 import MonthColumns from './MonthColumns';
 import PageTurnSign from './PageTurnSign';
 
-export default function QuarterView({ width, height }: Size): ReactElement {
+/** Exported by name, so that the other views start without the carousel's code. */
+export function QuarterView({ width, height }: Size): ReactElement {
   const { quarter, quarterIn, carouselProps } = useQuarterPages(width);
   const { side, handlePush } = usePageTurn(quarter);
 

@@ -1,32 +1,26 @@
 import { useSetAtom } from 'jotai';
-import { MotiView } from 'moti';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Animated, View } from 'react-native';
 
 import { toastAtom, type ToastMessage, toastWords } from '@/atoms/messages';
 import { useDisplay } from '@/hooks/useDisplay';
+import { useEasedValue } from '@/hooks/useEasedValue';
 import { COLUMN_WIDTH } from '@/lib/constants';
 
 import Touchable from '../buttons/Touchable';
 import Glyph from '../text/Glyph';
 import Typography from '../text/Typography';
 
-const FADE_IN = { type: 'timing', duration: 160 } as const;
-
 export default function Toast({ message }: { message: ToastMessage }): ReactElement {
   const { palette, t } = useDisplay();
+  const opacity = useEasedValue(1, 0);
 
   const setToast = useSetAtom(toastAtom);
 
   const [text, detail] = toastWords(t, message);
 
   return (
-    <MotiView
-      from={{ opacity: 0 }}
-      animate={{ opacity: 1 }}
-      transition={FADE_IN}
-      style={{ width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' }}
-    >
+    <Animated.View style={{ opacity, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' }}>
       <View
         testID="toast-box"
         className="flex-row items-center rounded-group pl-4"
@@ -62,6 +56,6 @@ export default function Toast({ message }: { message: ToastMessage }): ReactElem
           <Glyph name="close" size={20} color={palette.group} />
         </Touchable>
       </View>
-    </MotiView>
+    </Animated.View>
   );
 }
