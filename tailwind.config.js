@@ -31,6 +31,7 @@ module.exports = {
     'padding',
     'position',
     'textAlign',
+    'visibility',
     'width'
   ],
 

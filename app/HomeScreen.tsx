@@ -10,11 +10,14 @@ import CalendarBody from '@/components/home/CalendarBody';
 import EmptyHint, { HINT_HEIGHT } from '@/components/home/EmptyHint';
 import HomeHeader from '@/components/home/HomeHeader';
 import Measured from '@/components/views/Measured';
+import Prepared from '@/components/views/Prepared';
+import { useWaitingPlanSheet } from '@/hooks/home/useWaitingPlanSheet';
 import { useDisplay } from '@/hooks/useDisplay';
 
 export default function HomeScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const { palette } = useDisplay();
+  useWaitingPlanSheet();
 
   const showsFreeDays = useAtomValue(showsFreeDaysAtom);
   const isEmpty = useAtomValue(isBlankSlateAtom);
@@ -31,7 +34,9 @@ export default function HomeScreen(): ReactElement {
           <>
             <CalendarBody width={width} height={height - bottom} />
             {showsHint && <EmptyHint />}
-            {showsFreeDays && <FreeSheet height={height} />}
+            <Prepared isNeeded={showsFreeDays}>
+              {() => <FreeSheet height={height} isShown={showsFreeDays} />}
+            </Prepared>
           </>
         )}
       </Measured>

@@ -1,5 +1,9 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import {
+  CardStyleInterpolators,
+  createStackNavigator,
+  type StackNavigationOptions
+} from '@react-navigation/stack';
 import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
 
@@ -18,18 +22,25 @@ import { ShareScreen } from './ShareScreen';
 
 const Stack = createStackNavigator<Routes>();
 
+const IS_WEB = Platform.OS === 'web';
+
 // Without `flex`, a browser scrolls the page in place of the lists.
 const PAGE: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
 
 // With no animation the stack hides the page below, and iOS then drops its native views, and the
 // gestures on them. A fade keeps them, and the swipe back. A browser has no animation to reduce.
-const CALM_PAGE: StackNavigationOptions =
-  Platform.OS === 'web' ? PAGE : { ...PAGE, animation: 'fade', gestureDirection: 'horizontal' };
+const CALM_PAGE: StackNavigationOptions = IS_WEB
+  ? PAGE
+  : { ...PAGE, animation: 'fade', gestureDirection: 'horizontal' };
 
-// A sheet brings its own motion and swipe.
+const AT_ONCE = { animation: 'timing', config: { duration: 0 } } as const;
+
+// A sheet brings its own motion and swipe. The empty fade keeps a waiting sheet's views likewise.
 const SHEET: StackNavigationOptions = {
   presentation: 'transparentModal',
-  animation: 'none',
+  animation: IS_WEB ? 'none' : 'fade',
+  cardStyleInterpolator: CardStyleInterpolators.forNoAnimation,
+  transitionSpec: { open: AT_ONCE, close: AT_ONCE },
   gestureEnabled: false
 };
 

@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useAtomValue, useSetAtom } from 'jotai';
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 
 import { entitlementAtom, noticeExpiryAtom } from '@/atoms/entitlement';
 import type { Entitlement } from '@/lib/types';
@@ -8,7 +9,7 @@ import type { Entitlement } from '@/lib/types';
 export function useEntitlement(): Entitlement {
   const noticeExpiry = useSetAtom(noticeExpiryAtom);
 
-  useEffect(() => void noticeExpiry(), [noticeExpiry]);
+  useFocusEffect(useCallback(() => void noticeExpiry(), [noticeExpiry]));
 
   return useAtomValue(entitlementAtom);
 }

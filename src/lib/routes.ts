@@ -2,7 +2,9 @@ import type { Day, DayRange, Plan, PlanOccurrence } from './types';
 
 export type Routes = {
   Home: undefined;
-  PlanEditor: { opened?: PlanOccurrence; range?: DayRange };
+
+  /** It waits out of sight until a way to it gives it other params. */
+  PlanEditor: { opened?: PlanOccurrence; range?: DayRange; isWaiting?: boolean };
   PlanDetail: PlanOccurrence;
   DayPlans: { day: Day };
   Paywall: undefined;

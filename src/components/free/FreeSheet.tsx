@@ -19,8 +19,10 @@ export const LOW_SHEET_HEIGHT = FREE_HANDLE_HEIGHT + STRETCH_ROW_HEIGHT;
 
 const RAISED_SHARE = 0.85;
 
+type FreeSheetProps = { height: number; isShown: boolean };
+
 /** Exported by name, so that start-up does not run bottom-sheet's code. */
-export function FreeSheet({ height }: { height: number }): ReactElement {
+export function FreeSheet({ height, isShown }: FreeSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const store = useStore();
   const { palette } = useDisplay();
@@ -36,8 +38,8 @@ export function FreeSheet({ height }: { height: number }): ReactElement {
     [insets.bottom, height]
   );
 
-  useBackAction(true, handleClose);
-  useToastClearance(snapPoints[stop]);
+  useBackAction(isShown, handleClose);
+  useToastClearance(isShown ? snapPoints[stop] : 0);
 
   useEffect(() => {
     // What was brought into sight must not lie behind the raised sheet.
@@ -58,6 +60,7 @@ export function FreeSheet({ height }: { height: number }): ReactElement {
     <SlidingPanel
       ref={sheetRef}
       snapPoints={snapPoints}
+      isHidden={!isShown}
       animateOnMount={false}
       handleComponent={FreeSheetHandle}
       color={palette.group}
@@ -65,10 +68,12 @@ export function FreeSheet({ height }: { height: number }): ReactElement {
       onChange={(index) => setStop(Math.max(index, 0))}
       onClose={handleClose}
     >
-      <StretchList
-        height={snapPoints[stop] - FREE_HANDLE_HEIGHT - insets.bottom}
-        isRaised={stop > 0}
-      />
+      {isShown && (
+        <StretchList
+          height={snapPoints[stop] - FREE_HANDLE_HEIGHT - insets.bottom}
+          isRaised={stop > 0}
+        />
+      )}
     </SlidingPanel>
   );
 }

@@ -1,8 +1,6 @@
-import { useStore } from 'jotai';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { monthInViewAtom } from '@/atoms/position';
 import { useOtherPlans } from '@/hooks/picker/useOtherPlans';
 import { useQuickChoice } from '@/hooks/picker/useQuickChoice';
 import { useRangeChoice } from '@/hooks/picker/useRangeChoice';
@@ -30,6 +28,9 @@ import WeekList from './WeekList';
 
 export type RangePickerProps = {
   initialRange: DayRange | null;
+
+  /** Where it opens when there is no range. */
+  openingMonth: Month;
   isEditing: boolean;
   isYearly: boolean;
 
@@ -48,7 +49,6 @@ const NARROW = 320;
 /** Start and end in one step: one calendar, always open, under a summary of the choice. */
 export default function RangePicker(props: RangePickerProps): ReactElement {
   const { initialRange, isEditing, isYearly, since, fault, width, isShort } = props;
-  const store = useStore();
   const { palette, firstWeekday, textScale, today } = useDisplay();
   const lookup = useOtherPlans(props.planId);
 
@@ -70,7 +70,7 @@ export default function RangePicker(props: RangePickerProps): ReactElement {
   );
   const { range } = choice;
   const saved = isEditing && !isSameRange(range, initialRange) ? initialRange : null;
-  const opening = initialRange ?? singleDay(firstDayOf(store.get(monthInViewAtom)));
+  const opening = initialRange ?? singleDay(firstDayOf(props.openingMonth));
   const scroll = useWeekScroll(grid, metrics.rowHeight, opening);
   const chooseQuickly = useQuickChoice(lookup, choice, scroll, act);
 

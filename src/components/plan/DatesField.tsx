@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useDraftFault } from '@/hooks/plan/useDraftFault';
@@ -12,9 +12,11 @@ type DatesFieldProps = Omit<RangePickerProps, 'isYearly' | 'since' | 'fault'> & 
 };
 
 /** The picker, with what it needs to know from the rest of the form. */
-export default function DatesField({ control, ...picker }: DatesFieldProps): ReactElement {
+function DatesField({ control, ...picker }: DatesFieldProps): ReactElement {
   const [kind, since] = useWatch({ control, name: ['kind', 'since'] });
   const fault = useDraftFault(control, 'range');
 
   return <RangePicker isYearly={isYearlyKind(kind)} since={since} fault={fault} {...picker} />;
 }
+
+export default memo(DatesField);

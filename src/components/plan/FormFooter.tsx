@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -13,7 +13,7 @@ import SinceField from './SinceField';
 type FormFooterProps = { control: DraftControl; onDone: () => void; onDelete?: () => void };
 
 /** One row for every kind, so that choosing a kind moves no day. */
-export default function FormFooter({ control, onDone, onDelete }: FormFooterProps): ReactElement {
+function FormFooter({ control, onDone, onDelete }: FormFooterProps): ReactElement {
   const kind = useWatch({ control, name: 'kind' });
   const { field: leavesDaysFree } = useController({ control, name: 'leavesDaysFree' });
   const { t } = useDisplay();
@@ -46,3 +46,5 @@ export default function FormFooter({ control, onDone, onDelete }: FormFooterProp
     </View>
   );
 }
+
+export default memo(FormFooter);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -16,7 +16,7 @@ type KindFieldProps = { control: DraftControl; isOneRow: boolean };
 
 const TWO_ROWS = [KINDS.slice(0, 4), KINDS.slice(4)];
 
-export default function KindField({ control, isOneRow }: KindFieldProps): ReactElement {
+function KindField({ control, isOneRow }: KindFieldProps): ReactElement {
   const { field } = useController({ control, name: 'kind' });
   const { palette, t } = useDisplay();
   const scroll = useSideScroll();
@@ -59,3 +59,5 @@ export default function KindField({ control, isOneRow }: KindFieldProps): ReactE
     </SideScroll>
   );
 }
+
+export default memo(KindField);

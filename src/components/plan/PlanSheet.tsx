@@ -1,9 +1,7 @@
-import { useStore } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Question } from '@/atoms/messages';
-import { planCountAtom } from '@/atoms/plans';
 import { usePlanForm } from '@/hooks/plan/usePlanForm';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useEntitlement } from '@/hooks/useEntitlement';
@@ -27,23 +25,21 @@ const TALLEST_CONTENT = 860;
 /** On a lower screen than this, the form tightens to leave more weeks in sight. */
 const SHORT_SCREEN = 740;
 
-export default function PlanSheet(params: Routes['PlanEditor']): ReactElement {
+/** It starts afresh when `params` changes, which is when it is opened after waiting. */
+export default function PlanSheet({ params }: { params: Routes['PlanEditor'] }): ReactElement {
   const { opened, range } = params;
-  const store = useStore();
   const screen = useScreenSize();
   const insets = useSafeAreaInsets();
   const { textScale, t } = useDisplay();
   const form = usePlanForm(params);
   const entitlement = useEntitlement();
 
-  // Saving the fifth plan must not flash the notice as the sheet slides away.
-  const [countBefore] = useState(() => store.get(planCountAtom));
   const [canFocus, setCanFocus] = useState(CAN_FOCUS_ON_MOUNT);
 
   const { control } = form;
   const isShort = screen.height - insets.top - insets.bottom < SHORT_SCREEN;
   const startsWithTitle = range !== undefined;
-  const isLocked = !opened && !mayAddPlan(countBefore, entitlement);
+  const isLocked = !opened && !mayAddPlan(form.countBefore, entitlement);
   const limit = entitlement.status === 'expired' ? 'plan.subscriptionEnded' : 'plan.limitAhead';
 
   function questionBeforeLeaving(): Question | null {
@@ -72,6 +68,7 @@ export default function PlanSheet(params: Routes['PlanEditor']): ReactElement {
         />
       }
       contentHeight={TALLEST_CONTENT}
+      isWaiting={params.isWaiting}
       leavesFocus={startsWithTitle}
       questionBeforeLeaving={questionBeforeLeaving}
       onRisen={() => setCanFocus(true)}
@@ -86,6 +83,7 @@ export default function PlanSheet(params: Routes['PlanEditor']): ReactElement {
       <DatesField
         control={control}
         initialRange={form.initial.range}
+        openingMonth={form.openingMonth}
         isEditing={opened !== undefined}
         planId={form.planId}
         width={Math.min(screen.width, COLUMN_WIDTH) - MARGIN * 2}

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { type TextInput, View } from 'react-native';
 
@@ -17,7 +17,7 @@ type TitleFieldProps = {
   onDone: () => void;
 };
 
-export default function TitleField(props: TitleFieldProps): ReactElement {
+function TitleField(props: TitleFieldProps): ReactElement {
   const { control, isShort, takesFocus, onDone } = props;
   const { field, fieldState } = useController({ control, name: 'title' });
   const kind = useWatch({ control, name: 'kind' });
@@ -56,3 +56,5 @@ export default function TitleField(props: TitleFieldProps): ReactElement {
     </View>
   );
 }
+
+export default memo(TitleField);

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { Pressable, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Question } from '@/atoms/messages';
@@ -7,6 +8,7 @@ import { useDisplay } from '@/hooks/useDisplay';
 import { useGuardedPress } from '@/hooks/useGuardedPress';
 import { useKeyboardCover } from '@/hooks/useKeyboardCover';
 import { SHEET_SLIDE_MS, useSheetDismissal } from '@/hooks/useSheetDismissal';
+import { useSheetRise } from '@/hooks/useSheetRise';
 import { STOPS_TOUCHES } from '@/lib/theme';
 import { keepTabWithin } from '@/platform/focus';
 import { useScreenSize } from '@/platform/screenSize';
@@ -26,24 +28,36 @@ type SheetProps = SheetHeading & {
 
   /** The height of its content at the usual text size. It takes less where the screen is short. */
   contentHeight: number;
+
+  /** It is built, and stays out of sight and out of reach. */
+  isWaiting?: boolean;
   questionBeforeLeaving?: () => Question | null;
   onRisen?: () => void;
   children: ReactNode;
 };
 
-const SLIDE = { duration: SHEET_SLIDE_MS };
+const SLIDE = { duration: SHEET_SLIDE_MS, easing: Easing.out(Easing.exp) };
 
 /** A toast of four lines, with its margins. With less room above it, a sheet takes the toast in. */
 const TOAST_ROOM = 120;
 
 /** A bottom sheet that is the whole of a transparent route. */
 export default function Sheet(props: SheetProps): ReactElement {
-  const { testID, contentHeight, onRisen, questionBeforeLeaving, children, ...heading } = props;
+  const {
+    testID,
+    contentHeight,
+    isWaiting = false,
+    onRisen,
+    questionBeforeLeaving,
+    children,
+    ...heading
+  } = props;
   const screen = useScreenSize();
   const insets = useSafeAreaInsets();
   const { palette, textScale, reducesMotion } = useDisplay();
   const covered = useKeyboardCover();
   const { sheetRef, isLeaving, dismiss } = useSheetDismissal(questionBeforeLeaving);
+  const { firstIndex, handleMove } = useSheetRise(sheetRef, isWaiting);
 
   const handleTapOutside = useGuardedPress(dismiss);
 
@@ -57,14 +71,19 @@ export default function Sheet(props: SheetProps): ReactElement {
 
   useEffect(() => (areaRef.current ? keepTabWithin(areaRef.current) : undefined), []);
 
+  function handleChange(index: number): void {
+    handleMove();
+    if (index === 0) onRisen?.();
+  }
+
   return (
     <View
       ref={areaRef}
-      testID={testID}
-      role="dialog"
-      aria-modal
-      aria-label={heading.title}
+      collapsable={false}
       className="flex-1"
+      {...(isWaiting
+        ? { pointerEvents: 'none' }
+        : { testID, role: 'dialog', 'aria-modal': true, 'aria-label': heading.title })}
     >
       <Pressable
         accessible={false}
@@ -73,16 +92,21 @@ export default function Sheet(props: SheetProps): ReactElement {
         style={STOPS_TOUCHES}
         onPress={handleTapOutside}
       />
-      <SheetHeadingContext value={{ ...heading, onClose: dismiss }}>
+      <SheetHeadingContext
+        value={{ ...heading, leavesFocus: isWaiting || heading.leavesFocus, onClose: dismiss }}
+      >
         <SlidingPanel
           ref={sheetRef}
+          index={firstIndex}
+          isHidden={isWaiting}
           snapPoints={snapPoints}
           animateOnMount={!reducesMotion}
           animationConfigs={SLIDE}
           handleComponent={SheetHeader}
           backdropComponent={SheetScrim}
           color={palette.sheet}
-          onChange={(index) => index === 0 && onRisen?.()}
+          onAnimate={handleMove}
+          onChange={handleChange}
           onClose={dismiss}
         >
           <View

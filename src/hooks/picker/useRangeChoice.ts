@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { DayRange } from '@/lib/types';
@@ -9,6 +9,7 @@ import {
   type TapHabit
 } from '@/utils/picker/rangeChoice';
 
+import { useLatest } from '../useLatest';
 import { useSteadyHandler } from '../useSteadyHandler';
 
 export type ChoiceHandler = (action: ChoiceAction) => RangeChoice;
@@ -20,9 +21,15 @@ export function useRangeChoice(
   onChange: (range: DayRange | null) => void
 ): [RangeChoice, ChoiceHandler] {
   const [choice, setChoice] = useState(initial);
+  const [beganWith, setBeganWith] = useState(initial.range);
 
   // A drag can act twice before the state has caught up.
-  const latest = useRef(choice);
+  const latest = useLatest(choice);
+
+  if (beganWith !== initial.range) {
+    setBeganWith(initial.range);
+    setChoice(initial);
+  }
 
   const act = useSteadyHandler((action: ChoiceAction): RangeChoice => {
     latest.current = nextChoice(latest.current, action, habit);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
@@ -21,6 +22,7 @@ export function useRangeNote(
   lookup: OccurrenceLookup,
   firstYear?: number
 ): Note {
+  const isFocused = useIsFocused();
   const { dates, today, t } = useDisplay();
 
   const takesDays = useAtomValue(freeRuleAtom);
@@ -46,8 +48,8 @@ export function useRangeNote(
     : note.text;
 
   useEffect(() => {
-    if (!drag) AccessibilityInfo.announceForAccessibility(spoken);
-  }, [spoken, drag]);
+    if (isFocused && !drag) AccessibilityInfo.announceForAccessibility(spoken);
+  }, [spoken, isFocused, drag]);
 
   return note;
 }

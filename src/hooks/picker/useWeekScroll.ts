@@ -1,4 +1,4 @@
-import { type RefObject, useRef, useState } from 'react';
+import { type RefObject, useLayoutEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 import type { Day, DayRange, Month } from '@/lib/types';
@@ -6,6 +6,7 @@ import { firstDayOf, LAST_MONTH, monthOf } from '@/utils/days';
 import { clamp } from '@/utils/numbers';
 import type { WeekGrid } from '@/utils/picker/weekRows';
 
+import { useSteadyHandler } from '../useSteadyHandler';
 import { type SteeredScroll, useSteeredScroll } from '../useSteeredScroll';
 
 export type WeekScroll = SteeredScroll & {
@@ -39,12 +40,14 @@ export function useWeekScroll(grid: WeekGrid, rowHeight: number, opening: DayRan
   const firstRowOf = (month: Month): number => grid.rowOf(firstDayOf(month));
 
   const moves = useRef(0);
-  const hasOpened = useRef(false);
 
   const [height, setHeight] = useState(FIRST_ROWS * rowHeight);
-  const [openingRow] = useState(() => topRowFor(opening, height));
+
+  // The first height that layout finds. A keyboard that takes some of it later moves nothing.
+  const [openingHeight, setOpeningHeight] = useState<number>();
   const [scrolledMonth, setScrolledMonth] = useState<Month | null>(null);
 
+  const openingRow = topRowFor(opening, openingHeight ?? height);
   const shownMonth = scrolledMonth ?? grid.rowAt(openingRow).month;
   const reportedMonth = useRef(shownMonth);
 
@@ -67,6 +70,13 @@ export function useWeekScroll(grid: WeekGrid, rowHeight: number, opening: DayRan
     onOffset: handleOffset
   });
 
+  const open = useSteadyHandler((): void => {
+    scroll.scrollTo(openingRow * rowHeight);
+    setScrolledMonth(null);
+  });
+
+  useLayoutEffect(open, [open, openingRow, openingHeight]);
+
   function handleOffset(offset: number): void {
     const { month } = grid.rowAt(clamp(Math.round(offset / rowHeight), 0, grid.rowCount - 1));
     if (month !== reportedMonth.current) moves.current++;
@@ -80,10 +90,10 @@ export function useWeekScroll(grid: WeekGrid, rowHeight: number, opening: DayRan
     return clamp(forEnd, firstRowOf(monthOf(start)), grid.rowOf(start));
   }
 
-  function reveal(range: DayRange, room = height): void {
+  function reveal(range: DayRange): void {
     const top = grid.rowOf(range.start) * rowHeight - scroll.offset.current;
     const bottom = (grid.rowOf(range.end) + 1) * rowHeight - scroll.offset.current;
-    if (top < 0 || bottom > room) scroll.scrollTo(topRowFor(range, room) * rowHeight);
+    if (top < 0 || bottom > height) scroll.scrollTo(topRowFor(range, height) * rowHeight);
   }
 
   function keepInSight(day: Day): void {
@@ -100,8 +110,7 @@ export function useWeekScroll(grid: WeekGrid, rowHeight: number, opening: DayRan
     // A keyboard can leave it no room.
     if (layout.height < rowHeight) return;
     setHeight(layout.height);
-    if (!hasOpened.current) reveal(opening, layout.height);
-    hasOpened.current = true;
+    setOpeningHeight((first) => first ?? layout.height);
   }
 
   return {

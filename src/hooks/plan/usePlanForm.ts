@@ -1,15 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useStore } from 'jotai';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import uuid from 'react-native-uuid';
 
 import { mayAddPlanAtom } from '@/atoms/entitlement';
 import { plansAtom } from '@/atoms/plans';
+import { monthInViewAtom } from '@/atoms/position';
 import { savePlanAtom } from '@/atoms/savePlan';
 import type { Routes } from '@/lib/routes';
-import type { DayRange } from '@/lib/types';
+import type { DayRange, Month } from '@/lib/types';
 import {
   type Draft,
   draftOf,
@@ -33,6 +34,10 @@ type PlanForm = {
   control: DraftControl;
   planId: string;
   initial: Draft;
+  openingMonth: Month;
+
+  /** How many plans there were as it opened, so that saving the fifth flashes no notice. */
+  countBefore: number;
   handleRange: (range: DayRange | null) => void;
   hasUnsavedChanges: () => boolean;
   handleSave: () => void;
@@ -42,7 +47,8 @@ type PlanForm = {
   handleDelete: () => void;
 };
 
-export function usePlanForm({ opened, range }: Routes['PlanEditor']): PlanForm {
+export function usePlanForm(params: Routes['PlanEditor']): PlanForm {
+  const { opened } = params;
   const routes = useRoutes();
   const store = useStore();
   const { today } = useDisplay();
@@ -52,10 +58,15 @@ export function usePlanForm({ opened, range }: Routes['PlanEditor']): PlanForm {
   const waitsForUnlock = useRef(false);
 
   // The id is made with the draft, so saving it twice stores one plan.
-  const [identity] = useState(() => opened?.plan ?? { id: uuid.v4(), createdAt: Date.now() });
-  const [initial] = useState(() =>
-    opened ? draftOf(opened) : newDraft(store.get(plansAtom), range ?? null)
-  );
+  const [newId] = useState(() => uuid.v4());
+  const { initial, ...atOpening } = useMemo(() => {
+    const plans = store.get(plansAtom);
+    return {
+      initial: params.opened ? draftOf(params.opened) : newDraft(plans, params.range ?? null),
+      openingMonth: store.get(monthInViewAtom),
+      countBefore: plans.length
+    };
+  }, [params, store]);
   const { control, getFieldState, getValues, handleSubmit, setValue } = useForm<
     Draft,
     unknown,
@@ -68,6 +79,23 @@ export function usePlanForm({ opened, range }: Routes['PlanEditor']): PlanForm {
   const handleSave = useSteadyHandler((): void => {
     if (!isFinished.current) runOnce(handleSubmit(save));
   });
+
+  const handleDone = useSteadyHandler(() =>
+    getValues('range') ? handleSave() : Keyboard.dismiss()
+  );
+
+  const handleRange = useSteadyHandler((chosen: DayRange | null): void => {
+    const since = sinceAfter(getValues(), chosen, initial, today);
+    setValue('range', chosen, { shouldValidate: getFieldState('range').invalid });
+    setValue('since', since, { shouldValidate: getFieldState('since').invalid });
+  });
+
+  // Only what differs from the waiting form is set, as a reset would draw every field again.
+  useLayoutEffect(() => {
+    for (const field of Object.keys(initial) as (keyof Draft)[]) {
+      if (getValues(field) !== initial[field]) setValue(field, initial[field]);
+    }
+  }, [initial, getValues, setValue]);
 
   useEffect(
     () =>
@@ -86,6 +114,7 @@ export function usePlanForm({ opened, range }: Routes['PlanEditor']): PlanForm {
   async function save(draft: ValidDraft): Promise<void> {
     // It would cover a toast or the Paywall.
     Keyboard.dismiss();
+    const identity = opened?.plan ?? { id: newId, createdAt: Date.now() };
     const plan = planFromDraft(draft, identity, Date.now(), opened);
     const outcome = await store.set(savePlanAtom, plan);
     if (outcome === 'saved') finish();
@@ -94,24 +123,19 @@ export function usePlanForm({ opened, range }: Routes['PlanEditor']): PlanForm {
     routes.navigate('Paywall');
   }
 
-  function handleRange(chosen: DayRange | null): void {
-    const since = sinceAfter(getValues(), chosen, initial, today);
-    setValue('range', chosen, { shouldValidate: getFieldState('range').invalid });
-    setValue('since', since, { shouldValidate: getFieldState('since').invalid });
-  }
-
   async function handleDelete(): Promise<void> {
     if (opened && (await deletePlan(opened.plan))) finish();
   }
 
   return {
     control,
-    planId: identity.id,
+    planId: opened?.plan.id ?? newId,
     initial,
+    ...atOpening,
     handleRange,
     hasUnsavedChanges: () => !isFinished.current && !isSameDraft(getValues(), initial, today),
     handleSave,
-    handleDone: () => (getValues('range') ? handleSave() : Keyboard.dismiss()),
+    handleDone,
     handleDelete
   };
 }
