@@ -5,19 +5,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { showsFreeDaysAtom } from '@/atoms/freeDays';
 import { isBlankSlateAtom } from '@/atoms/plans';
-import { FreeSheet, LOW_SHEET_HEIGHT } from '@/components/free/FreeSheet';
+import { LOW_SHEET_HEIGHT } from '@/components/free/FreeSheet';
+import FreeSheetSlot from '@/components/free/FreeSheetSlot';
 import CalendarBody from '@/components/home/CalendarBody';
 import EmptyHint, { HINT_HEIGHT } from '@/components/home/EmptyHint';
 import HomeHeader from '@/components/home/HomeHeader';
+import PlanSheetPreload from '@/components/home/PlanSheetPreload';
 import Measured from '@/components/views/Measured';
-import Prepared from '@/components/views/Prepared';
-import { useWaitingPlanSheet } from '@/hooks/home/useWaitingPlanSheet';
 import { useDisplay } from '@/hooks/useDisplay';
 
 export default function HomeScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const { palette } = useDisplay();
-  useWaitingPlanSheet();
 
   const showsFreeDays = useAtomValue(showsFreeDaysAtom);
   const isEmpty = useAtomValue(isBlankSlateAtom);
@@ -34,12 +33,11 @@ export default function HomeScreen(): ReactElement {
           <>
             <CalendarBody width={width} height={height - bottom} />
             {showsHint && <EmptyHint />}
-            <Prepared isNeeded={showsFreeDays}>
-              {() => <FreeSheet height={height} isShown={showsFreeDays} />}
-            </Prepared>
+            <FreeSheetSlot height={height} isShown={showsFreeDays} />
           </>
         )}
       </Measured>
+      <PlanSheetPreload />
     </View>
   );
 }

@@ -1,14 +1,15 @@
 import type { StackScreenProps } from '@react-navigation/stack';
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 
 import PlanSheet from '@/components/plan/PlanSheet';
+import { useLull } from '@/hooks/useLull';
 import type { Routes } from '@/lib/routes';
 
 export function PlanEditorScreen({
   route
 }: StackScreenProps<Routes, 'PlanEditor'>): ReactElement | null {
-  // A waiting sheet is built in the background, where it gives way to any touch.
-  const isBuilt = useDeferredValue(true, false) || !route.params.isWaiting;
+  const { isWaiting = false } = route.params;
+  const isBuilt = useLull(isWaiting) || !isWaiting;
 
   return isBuilt ? <PlanSheet params={route.params} /> : null;
 }

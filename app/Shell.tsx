@@ -1,7 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
+import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { isTouchedAtom } from '@/atoms/touch';
 import Confirmation from '@/components/messages/Confirmation';
 import FloatingToast from '@/components/messages/FloatingToast';
 import CrashBoundary from '@/components/pages/CrashBoundary';
@@ -15,11 +17,17 @@ import Navigator from './Navigator';
 /** What surrounds every screen. */
 export default function Shell(): ReactElement {
   const { palette, theme } = useDisplay();
+  const setIsTouched = useSetAtom(isTouchedAtom);
   useAppLifecycle();
   useToastLife();
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
+    <GestureHandlerRootView
+      style={{ flex: 1, backgroundColor: palette.page }}
+      onTouchStart={() => setIsTouched(true)}
+      onTouchEnd={() => setIsTouched(false)}
+      onTouchCancel={() => setIsTouched(false)}
+    >
       <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
       <CrashBoundary>
         <Navigator />

@@ -28,9 +28,6 @@ export const DAY_MS = 86_400_000;
 export const TOUCH_SIZE = 44;
 export const HOLD_MS = 300;
 
-/** Work done ahead of time waits this long, so that what was asked for is drawn first. */
-export const LULL_MS = 200;
-
 /** A finger that travels further than this has swiped, not tapped. */
 export const TAP_SLOP = 12;
 

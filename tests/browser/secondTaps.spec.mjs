@@ -71,7 +71,10 @@ const STATE_IDS = ['year-title', 'range-summary', 'picker-jump', 'toast', 'impor
 /** What is open, what it says, the draft and what is stored, but for ids and times. */
 async function stateOf(app) {
   const shown = await app.page.evaluate((testIds) => {
-    const all = (selector) => [...document.querySelectorAll(selector)];
+    const all = (selector) =>
+      [...document.querySelectorAll(selector)].filter((node) =>
+        node.checkVisibility({ visibilityProperty: true })
+      );
     return {
       open: all('[role=dialog], [role=alertdialog]').map((node) => node.ariaLabel),
       backs: all('[data-testid=back]').length,

@@ -19,7 +19,7 @@ export const LOW_SHEET_HEIGHT = FREE_HANDLE_HEIGHT + STRETCH_ROW_HEIGHT;
 
 const RAISED_SHARE = 0.85;
 
-type FreeSheetProps = { height: number; isShown: boolean };
+export type FreeSheetProps = { height: number; isShown: boolean };
 
 /** Exported by name, so that start-up does not run bottom-sheet's code. */
 export function FreeSheet({ height, isShown }: FreeSheetProps): ReactElement {

@@ -25,8 +25,9 @@ type QuarterPages = {
 const SLOTS = [0, 1, 2];
 const SLIDE = { type: 'timing', duration: 240 } as const;
 
-/** Points a second. Any slower, and a swipe must pass halfway to turn the page. */
+/** Points a second. Any slower, and a swipe must cover this share of the page to turn it. */
 const FLICK_SPEED = 120;
+const TURNING_SHARE = 0.4;
 
 export function quarterExists(quarter: number): boolean {
   return quarter * 3 >= FIRST_MONTH && quarter * 3 <= LAST_MONTH;
@@ -71,7 +72,8 @@ export function useQuarterPages(pageWidth: number): QuarterPages {
         .onEnd(({ translationX, velocityX }, isSuccess) => {
           'worklet';
           const isFlick = velocityX * Math.sign(translationX) > FLICK_SPEED;
-          const turns = isSuccess && (isFlick || Math.abs(translationX) > pageWidth / 2);
+          const turns =
+            isSuccess && (isFlick || Math.abs(translationX) > pageWidth * TURNING_SHARE);
           scheduleOnRN(handleRelease, turns ? -Math.sign(translationX) : 0);
         })
         .onFinalize((_, wasSwipe) => {
