@@ -1,6 +1,6 @@
 import type { Day, DayRange, PlanOccurrence } from '@/lib/types';
 
-import { runsOf } from './ranges';
+import { dayCount, runsOf } from './ranges';
 
 /** The days of an occurrence that are drawn in one lane. */
 export type LanePiece = DayRange & { occurrence: PlanOccurrence; lane: number };
@@ -44,31 +44,44 @@ function groupsOf(occurrences: PlanOccurrence[], bounds: DayRange): LaneGroup[] 
   return groups;
 }
 
+/** For each day with more of a group's plans than `laneCount`, how many more. */
+function surplusOf({ start, end, pieces }: LaneGroup, laneCount: number): Map<Day, number> {
+  const changes = new Int32Array(end - start + 2);
+  for (const piece of pieces) {
+    changes[piece.start - start]++;
+    changes[piece.end - start + 1]--;
+  }
+
+  const surplus = new Map<Day, number>();
+  for (let day = start, plans = 0; day <= end; day++) {
+    plans += changes[day - start];
+    if (plans > laneCount) surplus.set(day, plans - laneCount);
+  }
+  return surplus;
+}
+
 /** Moves overflowed plans into the gaps of the visible lanes, so a busy day never looks free. */
 function foldOverflow(group: LaneGroup, laneCount: number): LaneGroup {
   const pieces = group.pieces.filter((piece) => piece.lane < laneCount);
-  const rows = Array.from({ length: group.end - group.start + 1 }, () => ({
-    isTaken: new Uint8Array(laneCount),
-    plans: 0
-  }));
+  const takenLanes = Array.from({ length: dayCount(group) }, () => new Uint8Array(laneCount));
+  let gaps = dayCount(group) * laneCount;
 
   function take(day: Day, lane: number): void {
-    const row = rows[day - group.start];
-    if (lane !== NO_LANE) row.isTaken[lane] = 1;
-    row.plans++;
+    takenLanes[day - group.start][lane] = 1;
+    gaps--;
   }
 
   for (const { start, end, lane } of pieces)
     for (let day = start; day <= end; day++) take(day, lane);
 
   for (const overflowed of group.pieces) {
+    if (gaps === 0) break;
     if (overflowed.lane < laneCount) continue;
     let lane = NO_LANE;
     const runs = runsOf(overflowed, (day) => {
-      const { isTaken, plans } = rows[day - group.start];
-      if (plans >= laneCount) lane = NO_LANE;
-      else if (lane === NO_LANE || isTaken[lane]) lane = isTaken.indexOf(0);
-      take(day, lane);
+      const isTaken = takenLanes[day - group.start];
+      if (lane === NO_LANE || isTaken[lane]) lane = isTaken.indexOf(0);
+      if (lane !== NO_LANE) take(day, lane);
       return lane;
     });
     for (const { start, end, value } of runs) {
@@ -76,12 +89,8 @@ function foldOverflow(group: LaneGroup, laneCount: number): LaneGroup {
     }
   }
 
-  const hidden = new Map<Day, number>();
-  rows.forEach(({ plans }, row) => {
-    if (plans > laneCount) hidden.set(group.start + row, plans - laneCount);
-  });
   pieces.sort((one, other) => one.start - other.start || one.lane - other.lane);
-  return { ...group, pieces, laneCount, hidden };
+  return { ...group, pieces, laneCount, hidden: surplusOf(group, laneCount) };
 }
 
 /** Lays out the occurrences that touch `bounds`, which must come in the lookup's order. */

@@ -8,7 +8,7 @@ import type { Translate } from './translator';
 
 // Sentences that are put together from several strings.
 
-const MOST_NAMES = 100;
+export const MOST_NAMES = 100;
 
 function titleList(t: Translate, occurrences: PlanOccurrence[]): string {
   const plans = [...new Set(occurrences.map(({ plan }) => plan))];

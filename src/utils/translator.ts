@@ -21,10 +21,17 @@ export function createTranslator(language: Language): Translate {
     { [language]: STRINGS[language].messages },
     { locale: language, defaultSeparator: '/' }
   );
-  i18n.interpolate = (_, pattern, values) => fillPattern(pattern, values);
 
-  // Each bar and day asks for the same few words, and a lookup in i18n-js is slow.
-  const plainMessages: Partial<Record<MessageKey, string>> = {};
-  return (key, values) =>
-    values ? i18n.t(key, values) : (plainMessages[key] ??= i18n.t<string>(key));
+  // A lookup in i18n-js is slow, so it is asked once for each pattern, which it leaves unfilled.
+  i18n.interpolate = (_, pattern) => pattern;
+  const patterns: Record<string, string> = {};
+
+  return (key, values) => {
+    const count = values?.count as number | undefined;
+    const pattern = (patterns[count === undefined ? key : `${key} ${count}`] ??= i18n.t<string>(
+      key,
+      { count }
+    ));
+    return values ? fillPattern(pattern, values) : pattern;
+  };
 }

@@ -2,12 +2,13 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
-import type { Day, DayRange } from '@/lib/types';
+import type { Day, DayRange, PlanOccurrence } from '@/lib/types';
 import { sequence } from '@/utils/numbers';
 import type { OccurrenceLookup } from '@/utils/occurrences';
+import { MOST_NAMES } from '@/utils/phrases';
 import { bandStyle, type PickerMetrics } from '@/utils/picker/pickerMetrics';
 import type { WeekGrid } from '@/utils/picker/weekRows';
-import { covers, overlaps } from '@/utils/ranges';
+import { covers, isSameRange, overlaps } from '@/utils/ranges';
 import { drawableTitle } from '@/utils/titles';
 
 import Tile from '../tiles/Tile';
@@ -21,8 +22,8 @@ type PickerWeekProps = {
   grid: WeekGrid;
   metrics: PickerMetrics;
   lookup: OccurrenceLookup;
-  range?: DayRange;
-  saved?: DayRange;
+  range: DayRange | null;
+  saved: DayRange | null;
   tabStop?: Day;
 
   /** An arrow key has just led to the tab stop. */
@@ -34,10 +35,20 @@ type PickerWeekProps = {
   onFocus: (day: Day) => void;
 };
 
-function roleOf(day: Day, range?: DayRange): DayRole | undefined {
+function roleOf(day: Day, range: DayRange | null): DayRole | undefined {
   if (!range || !covers(range, day)) return undefined;
   if (day === range.start) return day === range.end ? 'only' : 'start';
   return day === range.end ? 'end' : 'inRange';
+}
+
+function titlesByColumn(occurrences: PlanOccurrence[], weekStart: Day): string[] {
+  return sequence(weekStart, weekStart + 6).map((day) =>
+    occurrences
+      .filter((occurrence) => covers(occurrence, day))
+      .slice(0, MOST_NAMES)
+      .map(({ plan }) => drawableTitle(plan.title))
+      .join(', ')
+  );
 }
 
 function PickerWeek(props: PickerWeekProps): ReactElement {
@@ -47,13 +58,9 @@ function PickerWeek(props: PickerWeekProps): ReactElement {
 
   const { month, weekStart, days, namesMonth } = useMemo(() => grid.rowAt(row), [grid, row]);
   const occurrences = useMemo(() => (days ? lookup(days) : []), [days, lookup]);
+  const titles = useMemo(() => titlesByColumn(occurrences, weekStart), [occurrences, weekStart]);
 
   const { width, cellWidth, rowHeight, bandTop, bandHeight } = metrics;
-
-  function titlesOn(day: Day): string {
-    const onDay = occurrences.filter((occurrence) => covers(occurrence, day));
-    return onDay.map(({ plan }) => drawableTitle(plan.title)).join(', ');
-  }
 
   return (
     <Tile
@@ -114,7 +121,7 @@ function PickerWeek(props: PickerWeekProps): ReactElement {
               day={day}
               column={day - weekStart}
               metrics={metrics}
-              titles={titlesOn(day)}
+              titles={titles[day - weekStart]}
               role={roleOf(day, range)}
               isTabStop={day === tabStop}
               takesFocus={takesFocus && day === tabStop}
@@ -127,4 +134,10 @@ function PickerWeek(props: PickerWeekProps): ReactElement {
   );
 }
 
-export default memo(PickerWeek);
+function looksSame(one: PickerWeekProps, other: PickerWeekProps): boolean {
+  return (Object.keys(one) as (keyof PickerWeekProps)[]).every((key) =>
+    key === 'range' || key === 'saved' ? isSameRange(one[key], other[key]) : one[key] === other[key]
+  );
+}
+
+export default memo(PickerWeek, looksSame);

@@ -13,6 +13,7 @@ import Touchable from '../buttons/Touchable';
 import FaultText from '../plan/FaultText';
 import Glyph from '../text/Glyph';
 import Typography from '../text/Typography';
+import ClearDates from './ClearDates';
 
 type RangeNoteProps = {
   choice: RangeChoice;
@@ -74,18 +75,7 @@ export default function RangeNote(props: RangeNoteProps): ReactElement {
           onPress={() => onSet(saved)}
         />
       )}
-      {choice.range && (
-        <Touchable
-          testID="range-clear"
-          aria-label={t('picker.clearDates')}
-          className="h-11 min-w-11 justify-center px-1.5"
-          onPress={() => onSet(null)}
-        >
-          <Typography variant="control" color="accent" maxScale={1.1}>
-            {t('picker.clear')}
-          </Typography>
-        </Touchable>
-      )}
+      {choice.range && <ClearDates onSet={onSet} />}
       {isOpen && (
         <View
           className="absolute inset-x-1.5 top-0 rounded-group border px-1.5 py-1"

@@ -98,11 +98,11 @@ export default function RangePicker(props: RangePickerProps): ReactElement {
     if (chosen && chosen === saved) scroll.reveal(chosen);
   });
 
-  function handleAsk(end: RangeEnd): void {
+  const handleAsk = useSteadyHandler((end: RangeEnd): void => {
     act({ type: 'ask', end });
     setIsJumping(false);
     if (range) scroll.reveal(singleDay(range[end]));
-  }
+  });
 
   function closeJumpPanel(): void {
     moveFocusTo(monthButtonRef.current);

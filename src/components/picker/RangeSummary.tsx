@@ -7,8 +7,8 @@ import { yearOf } from '@/utils/days';
 import type { RangeEnd } from '@/utils/picker/rangeChoice';
 import { dayCount } from '@/utils/ranges';
 
-import Touchable from '../buttons/Touchable';
 import Typography from '../text/Typography';
+import RangeDate from './RangeDate';
 
 type RangeSummaryProps = {
   range: DayRange | null;
@@ -22,10 +22,10 @@ type RangeSummaryProps = {
 /** Dates with more letters than these, as with a year, take a smaller type. */
 const MOST_LETTERS = { heading: 21, date: 27 };
 
-/** The two dates, each a button that makes the next tap move it, and the day count. */
+/** The two dates and the day count. */
 export default function RangeSummary(props: RangeSummaryProps): ReactElement {
   const { range, nextEnd, isNarrow, onAsk } = props;
-  const { palette, dates, today, t } = useDisplay();
+  const { dates, today, t } = useDisplay();
 
   if (!range) {
     return (
@@ -44,35 +44,17 @@ export default function RangeSummary(props: RangeSummaryProps): ReactElement {
   const variant =
     letters <= MOST_LETTERS.heading ? 'heading' : letters <= MOST_LETTERS.date ? 'date' : 'small';
 
-  const dateButton = (end: RangeEnd): ReactElement => {
-    const isNext = end === nextEnd;
-    const isOffer = isOneDay && end === 'end';
-    return (
-      <Touchable
-        testID={`range-${end}`}
-        repeats
-        aria-label={t(`picker.${isNext ? 'next' : 'move'}.${end}`, {
-          date: dates.full(range[end])
-        })}
-        className="h-11 min-w-11 shrink justify-center"
-        onPress={() => onAsk(end)}
-      >
-        <View
-          className="min-h-8 justify-center rounded-[10px] px-1.5"
-          style={{ backgroundColor: isNext ? palette.accent : palette.group }}
-        >
-          <Typography
-            variant={isOffer && variant === 'heading' ? 'date' : variant}
-            color={isNext ? 'onAccent' : isOffer ? 'past' : 'accent'}
-            maxScale={1}
-            className="text-center"
-          >
-            {texts[end]}
-          </Typography>
-        </View>
-      </Touchable>
-    );
-  };
+  const dateButton = (end: RangeEnd): ReactElement => (
+    <RangeDate
+      end={end}
+      day={range[end]}
+      text={texts[end]}
+      variant={variant}
+      isNext={end === nextEnd}
+      isOffer={isOneDay && end === 'end'}
+      onAsk={onAsk}
+    />
+  );
 
   return (
     <View testID="range-summary" className="h-11 flex-row items-center pl-1.5 pr-3">

@@ -55,11 +55,6 @@ export default function WeekList(props: WeekListProps): ReactElement {
   const tabRow = isCovered ? null : grid.rowOf(tabStop);
   const nameRow = grid.nameRowOf(scroll.shownMonth);
 
-  /** A range is given only to the rows that it touches, so that no other is drawn again. */
-  function ifOnRow(days: DayRange | null, row: number): DayRange | undefined {
-    return days && grid.rowOf(days.start) <= row && row <= grid.rowOf(days.end) ? days : undefined;
-  }
-
   return (
     <HoldArea drag={drag} aria-hidden={isCovered} className="flex-1" onLayout={scroll.handleLayout}>
       <ScrollView testID="picker-weeks" keyboardShouldPersistTaps="handled" {...scroll.scrollProps}>
@@ -72,8 +67,8 @@ export default function WeekList(props: WeekListProps): ReactElement {
                 grid={grid}
                 metrics={metrics}
                 lookup={lookup}
-                range={ifOnRow(range, row)}
-                saved={ifOnRow(saved, row)}
+                range={grid.nearRow(range, row)}
+                saved={grid.nearRow(saved, row)}
                 tabStop={row === tabRow ? tabStop : undefined}
                 takesFocus={row === tabRow && isFocusNear && focus?.isByKey === true}
                 hidesName={row === nameRow}

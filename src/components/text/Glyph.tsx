@@ -1,14 +1,23 @@
-import createIconSet from '@expo/vector-icons/createIconSet';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { Text } from 'react-native';
 
-import fontData from '@/lib/generated/fontData.json';
 import { FONTS, type IconName } from '@/lib/theme';
-import { FONT_ASSETS } from '@/platform/fonts';
-
-const IconSet = createIconSet(fontData.iconCodes, FONTS.icons, FONT_ASSETS[FONTS.icons]);
+import { iconLetter } from '@/utils/icons';
 
 type GlyphProps = { name: IconName; size: number; color: string };
 
-export default function Glyph(props: GlyphProps): ReactElement {
-  return <IconSet aria-hidden {...props} />;
+function Glyph({ name, size, color }: GlyphProps): ReactElement {
+  return (
+    <Text
+      cssInterop={false}
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={{ fontFamily: FONTS.icons, fontSize: size, color }}
+    >
+      {iconLetter(name)}
+    </Text>
+  );
 }
+
+export default memo(Glyph);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
@@ -26,7 +26,7 @@ type TypographyProps = TextProps & {
   maxScale?: number;
 };
 
-export default function Typography(props: TypographyProps): ReactElement {
+function Typography(props: TypographyProps): ReactElement {
   const { variant, color = 'text', maxScale = Infinity, style, ...rest } = props;
   const { palette, textScale } = useDisplay();
 
@@ -36,9 +36,12 @@ export default function Typography(props: TypographyProps): ReactElement {
 
   return (
     <Text
+      cssInterop={rest.className ? undefined : false}
       allowFontScaling={false}
       style={[{ fontFamily, fontSize, lineHeight, color: palette[color] }, style]}
       {...rest}
     />
   );
 }
+
+export default memo(Typography);

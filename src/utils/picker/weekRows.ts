@@ -2,6 +2,7 @@ import type { Day, DayRange, Month } from '@/lib/types';
 
 import { ALL_DAYS, FIRST_MONTH, firstDayOf, LAST_MONTH, monthOf, monthRange } from '../days';
 import { clamp } from '../numbers';
+import { intersection } from '../ranges';
 
 // The picker is one column of weeks in which each new month steps down a row. A day's row is
 // therefore its week's number plus its month's, so that 1941 costs the same to find as today.
@@ -26,6 +27,9 @@ export type WeekGrid = {
 
   /** The day in a cell, or the month's nearest day when the cell is blank. */
   dayAt: (row: number, column: number) => Day;
+
+  /** A range cut to a row and a day on each side, which is all that decides how the row looks. */
+  nearRow: (range: DayRange | null, row: number) => DayRange | null;
 };
 
 const MEAN_ROWS_PER_MONTH = 30.436875 / 7 + 1;
@@ -57,5 +61,19 @@ export function createWeekGrid(firstWeekday: number): WeekGrid {
     return clamp(weekStart + clamp(column, 0, 6), start, end);
   }
 
-  return { rowCount, rowOf, columnOf: (day) => (day - origin) % 7, nameRowOf, rowAt, dayAt };
+  function nearRow(range: DayRange | null, row: number): DayRange | null {
+    if (!range || row < rowOf(range.start) || row > rowOf(range.end)) return null;
+    const { weekStart } = rowAt(row);
+    return intersection(range, { start: weekStart - 1, end: weekStart + 7 });
+  }
+
+  return {
+    rowCount,
+    rowOf,
+    columnOf: (day) => (day - origin) % 7,
+    nameRowOf,
+    rowAt,
+    dayAt,
+    nearRow
+  };
 }
