@@ -1,20 +1,25 @@
-import { type ReactElement, type Ref, useMemo } from 'react';
+import { type ComponentType, type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
 import { PixelRatio, View } from 'react-native';
-import { parse, SvgAst, type XmlAST } from 'react-native-svg';
+import { G, Path, Rect, Svg, Text, TSpan } from 'react-native-svg';
 
 import type { Size } from '@/lib/types';
 import type { Poster } from '@/utils/poster/drawPoster';
-import { unescapeText } from '@/utils/poster/svgMarkup';
+import type { SvgNode } from '@/utils/poster/svgNodes';
 
 type PosterPreviewProps = { poster: Poster; label: string; room: Size; ref: Ref<View> };
 
 const IMAGE_PIXELS = 1080;
 
-function withPlainText(node: XmlAST): XmlAST {
-  const children = node.children.map((child) =>
-    typeof child === 'string' ? unescapeText(child) : withPlainText(child)
+const SHAPES = { g: G, path: Path, rect: Rect, text: Text, tspan: TSpan };
+
+function draw(node: SvgNode | string, key: number): ReactNode {
+  if (typeof node === 'string') return node;
+  const Shape = SHAPES[node.tag] as ComponentType<{ children: ReactNode }>;
+  return (
+    <Shape key={key} {...node.attributes}>
+      {node.children.map(draw)}
+    </Shape>
   );
-  return { ...node, children };
 }
 
 /** It is laid out at the image's true pixels and scaled to fit, so a capture of it is sharp. */
@@ -24,7 +29,7 @@ export default function PosterPreview({
   room,
   ref
 }: PosterPreviewProps): ReactElement {
-  const ast = useMemo(() => parse(poster.svg, withPlainText), [poster.svg]);
+  const drawing = useMemo(() => draw(poster.drawing, 0), [poster]);
 
   const width = IMAGE_PIXELS / PixelRatio.get();
   const height = (width * poster.height) / poster.width;
@@ -46,7 +51,9 @@ export default function PosterPreview({
           collapsable={false}
           style={{ width, height, backgroundColor: poster.background }}
         >
-          <SvgAst ast={ast} override={{ width, height }} />
+          <Svg width={width} height={height} viewBox={`0 0 ${poster.width} ${poster.height}`}>
+            {drawing}
+          </Svg>
         </View>
       </View>
     </View>

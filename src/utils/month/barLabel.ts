@@ -108,6 +108,9 @@ function bestWhole(
   let best: Wrapped | null = null;
   for (const box of boxes) {
     for (const isTurned of [false, true]) {
+      // What does not fit at its smallest fits at no size.
+      if (!wrap(words, { box, isTurned, hasIcon, isSnug: true, fontSize: rule.smallest }, false))
+        continue;
       for (let size = rule.largest; ; size *= SHRINK_STEP) {
         const isSnug = size <= rule.smallest;
         const setting = { box, isTurned, hasIcon, isSnug, fontSize: isSnug ? rule.smallest : size };
@@ -185,6 +188,17 @@ export function iconLabel(boxes: Rect[], rule: LabelRule, rowHeight: number): Ba
   return { isTurned: false, fontSize, isWhole: false, box, iconCentre, lines: [] };
 }
 
+/** A title by itself in a box, if all of it fits. */
+export function wholeTitle(
+  words: Word[],
+  box: Rect,
+  rule: LabelRule,
+  rowHeight: number
+): BarLabel | null {
+  const wrapped = bestWhole(words, [box], rule, false);
+  return wrapped && place(wrapped, rowHeight);
+}
+
 /**
  * The one label rule of every view and export. In the best of `boxes`, a title is wrapped, turned
  * and shrunk before it is cut. Where not even a few letters fit, there is only the icon.
@@ -193,14 +207,13 @@ export function barLabel(
   title: string,
   boxes: Rect[],
   rule: LabelRule,
-  rowHeight: number,
-  mayHaveIcon = true
+  rowHeight: number
 ): BarLabel | null {
   const roomy = boxes.filter(
     ({ width, height }) => Math.min(width, height) >= rule.smallest * ONE_LINE_EMS
   );
   const words = roomy.length > 0 ? wordsOf(drawableTitle(title)) : [];
-  const withIcon = mayHaveIcon ? bestWhole(words, roomy, rule, true) : null;
+  const withIcon = bestWhole(words, roomy, rule, true);
   const bare = rule.titleFirst ? bestWhole(words, roomy, rule, false) : null;
 
   // Where the title comes first, the icon stays only if it costs little.

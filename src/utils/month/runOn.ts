@@ -1,6 +1,8 @@
 import type { Day } from '@/lib/types';
 
-import { type BarLabel, barLabel } from './barLabel';
+import { wordsOf } from '../textFit';
+import { drawableTitle } from '../titles';
+import { type BarLabel, wholeTitle } from './barLabel';
 import { barBox, barRowHeight, type MonthScale } from './monthScale';
 import type { RowSpace, Slot } from './rowSpace';
 
@@ -29,10 +31,12 @@ export function runOnLabel(
   scale: MonthScale
 ): BarLabel | undefined {
   const rule = { ...scale.label, largest: scale.label.smallest * LARGEST_SHARE };
-  const found: { slot: Slot; label: BarLabel; cost: number }[] = [];
+  const words = wordsOf(drawableTitle(title));
+  let best: { slot: Slot; label: BarLabel } | undefined;
+  let leastCost = Infinity;
 
   for (const isAfter of [true, false]) {
-    for (let count = 1; count <= MOST_DAYS; count++) {
+    for (let count = 1; count <= MOST_DAYS && count < leastCost; count++) {
       const start = isAfter ? bar.end + 1 : bar.start - count;
       const days = { ...bar, start, end: start + count - 1 };
       const empty = space.emptyAround(days);
@@ -42,15 +46,16 @@ export function runOnLabel(
       const left = Math.max(empty.left, bar.left);
       for (const right of new Set([Math.min(empty.right, bar.right), empty.right])) {
         const box = barBox({ left: left + tieWidthOf(scale) / 2, right }, days, firstDay, scale);
-        const label = barLabel(title, [box], rule, barRowHeight(scale), false);
-        if (!label?.isWhole) continue;
+        const label = wholeTitle(words, box, rule, barRowHeight(scale));
+        if (!label) continue;
         const cost = count + (label.isTurned ? ACROSS_DAYS : 0) + (isAfter ? 0 : 0.5);
-        found.push({ slot: { ...days, left, right }, label: { ...label, box }, cost });
+        if (cost >= leastCost) continue;
+        best = { slot: { ...days, left, right }, label: { ...label, box } };
+        leastCost = cost;
       }
     }
   }
 
-  const [best] = found.sort((one, other) => one.cost - other.cost);
   if (best) space.take(best.slot);
   return best?.label;
 }

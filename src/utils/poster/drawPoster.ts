@@ -7,20 +7,20 @@ import { monthGeometry } from '../month/monthGeometry';
 import { tieWidthOf } from '../month/runOn';
 import type { OccurrenceLookup } from '../occurrences';
 import { makeCutsDistinct } from './distinctCuts';
-import { barsMarkup } from './posterBars';
+import { barNodes } from './posterBars';
 import {
-  captionsMarkup,
-  groundMarkup,
+  captionNodes,
+  groundNodes,
   HEAVY,
   type PosterLook,
   type PosterMonth
 } from './posterMonths';
 import { type PosterSheet, posterSheet } from './posterSheets';
-import { qrMarkup } from './qrMarkup';
-import { baseline, element, textElement } from './svgMarkup';
+import { qrNode } from './qrNode';
+import { baseline, element, type SvgNode, textElement } from './svgNodes';
 
 /** An image's size is in pixels and a page's in points. */
-export type Poster = Size & { svg: string; background: string; isPaper: boolean };
+export type Poster = Size & { drawing: SvgNode; background: string; isPaper: boolean };
 
 export type PosterContent = PosterLook & {
   year: number;
@@ -31,31 +31,33 @@ export type PosterContent = PosterLook & {
 
 const YEAR_WIDTH_EMS = 2.4;
 
-function headerMarkup({ year, palette, download }: PosterContent, sheet: PosterSheet): string {
+function headerNodes({ year, palette, download }: PosterContent, sheet: PosterSheet): SvgNode[] {
   const { width, margin, header, yearFont, isPaper } = sheet;
   const y = baseline(margin + header / 2, yearFont);
-  const caption = { y, 'font-size': yearFont * 0.3, fill: palette.second };
-  const title =
+  const caption = { y, fontSize: yearFont * 0.3, fill: palette.second };
+  const title = [
     textElement(String(year), {
       ...HEAVY,
       x: margin + 2,
       y,
-      'font-size': yearFont,
+      fontSize: yearFont,
       fill: palette.text
-    }) + textElement(APP_NAME, { ...caption, x: margin + yearFont * (YEAR_WIDTH_EMS + 0.28) });
+    }),
+    textElement(APP_NAME, { ...caption, x: margin + yearFont * (YEAR_WIDTH_EMS + 0.28) })
+  ];
   if (!isPaper) return title;
 
   const qrLeft = width - margin - header;
-  return (
-    title +
+  return [
+    ...title,
     textElement(download.caption, {
       ...caption,
-      'font-size': yearFont * 0.2,
+      fontSize: yearFont * 0.2,
       x: qrLeft - 6,
-      'text-anchor': 'end'
-    }) +
-    qrMarkup(download.address, qrLeft, margin - 2, header)
-  );
+      textAnchor: 'end'
+    }),
+    qrNode(download.address, qrLeft, margin - 2, header)
+  ];
 }
 
 /** The year's months, each in its place with its bars named. */
@@ -82,18 +84,12 @@ export function drawPoster(content: PosterContent): Poster {
 
   // A light page is left white, to spare ink.
   const background = isPaper ? palette.paper : palette.page;
-  const svg = element(
-    'svg',
-    { xmlns: 'http://www.w3.org/2000/svg', width, height, viewBox: `0 0 ${width} ${height}` },
-    element('rect', { width, height, fill: background }) +
-      element(
-        'g',
-        { 'font-family': `${FONTS.bold}, sans-serif` },
-        headerMarkup(content, sheet) +
-          groundMarkup(months, sheet, palette) +
-          months.map((month) => captionsMarkup(month, sheet, content)).join('') +
-          barsMarkup(months, tieWidthOf(sheet.scale), palette)
-      )
-  );
-  return { svg, width, height, background, isPaper };
+  const drawing = element('g', { fontFamily: `${FONTS.bold}, sans-serif` }, [
+    element('rect', { width, height, fill: background }),
+    ...headerNodes(content, sheet),
+    ...groundNodes(months, sheet, palette),
+    ...months.flatMap((month) => captionNodes(month, sheet, content)),
+    ...barNodes(months, tieWidthOf(sheet.scale), palette)
+  ]);
+  return { drawing, width, height, background, isPaper };
 }

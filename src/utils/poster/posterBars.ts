@@ -7,42 +7,43 @@ import type { Bar } from '../month/monthScale';
 import { isSeason } from '../occurrences';
 import { inDirectionOf } from '../titles';
 import type { PosterMonth } from './posterMonths';
-import { baseline, boxPath, element, joinedPaths, moved, rounded, spanElement } from './svgMarkup';
+import { baseline, boxPath, element, joinedPaths, moved, rounded, type SvgNode } from './svgNodes';
 
 type PlacedLabel = { plan: Plan; label: BarLabel; corner: Point; ink: string };
 
 /** The side of the square that the icons' paths are drawn in. */
 const ICON_GRID = 24;
 
-function iconMarkup({ plan, label: { iconCentre, fontSize }, corner, ink }: PlacedLabel): string {
-  if (!iconCentre) return '';
+function iconNodes({ plan, label: { iconCentre, fontSize }, corner, ink }: PlacedLabel): SvgNode[] {
+  if (!iconCentre) return [];
   const left = rounded(corner.x + iconCentre.x - fontSize / 2);
   const top = rounded(corner.y + iconCentre.y - fontSize / 2);
-  return element('path', {
-    d: fontData.iconPaths[KIND_ICONS[plan.kind]],
-    fill: ink,
-    transform: `translate(${left} ${top}) scale(${(fontSize / ICON_GRID).toFixed(3)})`
-  });
+  return [
+    element('path', {
+      d: fontData.iconPaths[KIND_ICONS[plan.kind]],
+      fill: ink,
+      transform: `translate(${left} ${top}) scale(${(fontSize / ICON_GRID).toFixed(3)})`
+    })
+  ];
 }
 
 /** A turned title is written for a group that is turned a quarter about the poster's corner. */
-function titleMarkup({
+function titleNodes({
   plan,
   label: { lines, fontSize, isTurned },
   corner,
   ink
-}: PlacedLabel): string {
-  if (lines.length === 0) return '';
+}: PlacedLabel): SvgNode[] {
   const spans = lines.map(({ text, start }, index) => {
     const [x, y] = [corner.x + start.x, corner.y + start.y];
+    const place = { x: isTurned ? y : x, y: baseline(isTurned ? -x : y, fontSize) };
 
     // The space keeps the words apart for whoever searches or copies the page.
-    return spanElement(inDirectionOf(plan.title, text) + (index < lines.length - 1 ? ' ' : ''), {
-      x: isTurned ? y : x,
-      y: baseline(isTurned ? -x : y, fontSize)
-    });
+    return element('tspan', place, [
+      inDirectionOf(plan.title, text) + (index < lines.length - 1 ? ' ' : '')
+    ]);
   });
-  return element('text', { 'font-size': fontSize, fill: ink }, spans.join(''));
+  return spans.length > 0 ? [element('text', { fontSize, fill: ink }, spans)] : [];
 }
 
 /** A line along a title that runs on, and into its bar. */
@@ -58,7 +59,7 @@ function tieOf({ rect }: Bar, { box }: BarLabel, width: number): Rect {
 }
 
 /** Every bar and stripe of the year, with its label. */
-export function barsMarkup(months: PosterMonth[], tieWidth: number, palette: Palette): string {
+export function barNodes(months: PosterMonth[], tieWidth: number, palette: Palette): SvgNode[] {
   const shapes: { d: string; fill: string }[] = [];
   const labels: PlacedLabel[] = [];
 
@@ -78,17 +79,14 @@ export function barsMarkup(months: PosterMonth[], tieWidth: number, palette: Pal
     }
   }
 
-  const titles = (isTurned: boolean): string =>
-    labels
-      .filter(({ label }) => label.isTurned === isTurned)
-      .map(titleMarkup)
-      .join('');
+  const titles = (isTurned: boolean): SvgNode[] =>
+    labels.filter(({ label }) => label.isTurned === isTurned).flatMap(titleNodes);
 
   // The group is turned, as react-native-svg would turn a text's letters one by one.
-  return (
-    joinedPaths(shapes) +
-    labels.map(iconMarkup).join('') +
-    titles(false) +
+  return [
+    ...joinedPaths(shapes),
+    ...labels.flatMap(iconNodes),
+    ...titles(false),
     element('g', { transform: 'rotate(90)' }, titles(true))
-  );
+  ];
 }

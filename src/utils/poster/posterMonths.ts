@@ -8,22 +8,31 @@ import { tintsOf } from '../month/seasons';
 import { sequence } from '../numbers';
 import { textWidth } from '../textFit';
 import type { PosterSheet } from './posterSheets';
-import { baseline, boxPath, element, joinedPaths, moved, rounded, textElement } from './svgMarkup';
+import {
+  baseline,
+  boxPath,
+  element,
+  joinedPaths,
+  moved,
+  rounded,
+  type SvgNode,
+  textElement
+} from './svgNodes';
 
 export type PosterLook = { palette: Palette; dates: DateWording };
 
 export type PosterMonth = { month: Month; corner: Point; bars: Bar[]; stripes: Bar[] };
 
-export const HEAVY = { 'font-family': `${FONTS.heavy}, sans-serif` };
+export const HEAVY = { fontFamily: `${FONTS.heavy}, sans-serif` };
 
 const LETTER_SIZE = 0.76;
 
 /** The months' ground: weekends, the seasons' tints and the lines between days. */
-export function groundMarkup(
+export function groundNodes(
   months: PosterMonth[],
   { scale }: PosterSheet,
   palette: Palette
-): string {
+): SvgNode[] {
   const { width, rowHeight, radius } = scale;
 
   function pathOf({ month, corner }: PosterMonth, range: DayRange): string {
@@ -53,25 +62,25 @@ export function groundMarkup(
     );
   });
 
-  return (
-    element('path', { d: outlines, fill: palette.group }) +
-    element('path', { d: weekends.join(''), fill: palette.weekend }) +
-    joinedPaths(tints) +
+  return [
+    element('path', { d: outlines, fill: palette.group }),
+    element('path', { d: weekends.join(''), fill: palette.weekend }),
+    ...joinedPaths(tints),
     element('path', {
       d: outlines + lines.join(''),
       fill: 'none',
       stroke: palette.hairline,
-      'stroke-width': rowHeight / 40
+      strokeWidth: rowHeight / 40
     })
-  );
+  ];
 }
 
 /** A month's name, its numbers, and the weekday letters under them. */
-export function captionsMarkup(
+export function captionNodes(
   { month, corner }: PosterMonth,
   { scale, isPaper }: PosterSheet,
   { palette, dates }: PosterLook
-): string {
+): SvgNode[] {
   const { width, rowHeight, gutter, numberFont, nameFont } = scale;
   const days = monthRange(month);
 
@@ -81,7 +90,7 @@ export function captionsMarkup(
     shift: number,
     fill: string,
     textOf: (day: Day) => string
-  ): string {
+  ): SvgNode {
     const letters = sequence(days.start, days.end).flatMap((day, row) => {
       const text = textOf(day);
       const left = corner.x + (gutter - textWidth(text, fontSize)) / 2;
@@ -95,27 +104,27 @@ export function captionsMarkup(
     return textElement(letters.map(({ letter }) => letter).join(''), {
       x: letters.map(({ x }) => x).join(' '),
       y: letters.map(({ y }) => y).join(' '),
-      'font-size': fontSize,
+      fontSize,
       fill
     });
   }
 
   const hasRoomForName = isPaper || width > nameFont * 5.5;
-  return (
+  return [
     textElement(hasRoomForName ? dates.month(month) : dates.shortMonth(month), {
       ...HEAVY,
       x: corner.x + width / 2,
       y: corner.y - nameFont * 0.42,
-      'font-size': nameFont,
-      'text-anchor': 'middle',
+      fontSize: nameFont,
+      textAnchor: 'middle',
       fill: palette.text
-    }) +
-    column(numberFont, -numberFont * 0.35, palette.text, (day) => String(day - days.start + 1)) +
+    }),
+    column(numberFont, -numberFont * 0.35, palette.text, (day) => String(day - days.start + 1)),
     column(
       numberFont * LETTER_SIZE,
       numberFont * 0.44,
       palette.second,
       (day) => dates.weekdayLetters[weekdayOf(day)]
     )
-  );
+  ];
 }

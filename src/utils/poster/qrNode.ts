@@ -2,12 +2,12 @@ import { create } from 'qrcode';
 
 import { PALETTES } from '@/lib/theme';
 
-import { element, rounded } from './svgMarkup';
+import { element, rounded, type SvgNode } from './svgNodes';
 
 const QUIET_MODULES = 3;
 
 /** A QR code as plain shapes. It is black on white in both themes, as scanners expect. */
-export function qrMarkup(address: string, left: number, top: number, side: number): string {
+export function qrNode(address: string, left: number, top: number, side: number): SvgNode {
   const { modules } = create(address, { errorCorrectionLevel: 'L' });
   const span = modules.size + QUIET_MODULES * 2;
   let squares = '';
@@ -20,7 +20,9 @@ export function qrMarkup(address: string, left: number, top: number, side: numbe
   return element(
     'g',
     { transform: `translate(${rounded(left)} ${rounded(top)}) scale(${rounded(side / span)})` },
-    element('rect', { width: span, height: span, rx: 1, fill: PALETTES.light.group }) +
+    [
+      element('rect', { width: span, height: span, rx: 1, fill: PALETTES.light.group }),
       element('path', { d: squares, fill: PALETTES.light.text })
+    ]
   );
 }
