@@ -10,7 +10,7 @@ import FreeSheetSlot from '@/components/free/FreeSheetSlot';
 import CalendarBody from '@/components/home/CalendarBody';
 import EmptyHint, { HINT_HEIGHT } from '@/components/home/EmptyHint';
 import HomeHeader from '@/components/home/HomeHeader';
-import PlanSheetPreload from '@/components/home/PlanSheetPreload';
+import Preload from '@/components/pages/Preload';
 import Measured from '@/components/views/Measured';
 import { useDisplay } from '@/hooks/useDisplay';
 
@@ -37,7 +37,7 @@ export default function HomeScreen(): ReactElement {
           </>
         )}
       </Measured>
-      <PlanSheetPreload />
+      <Preload name="PlanEditor" />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import Page from '@/components/pages/Page';
+import Preload from '@/components/pages/Preload';
 import DataSettings from '@/components/settings/DataSettings';
 import LookSettings from '@/components/settings/LookSettings';
 import PurchaseSettings from '@/components/settings/PurchaseSettings';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
       <Typography variant="caption" color="second" className="px-4 text-center">
         {t('settings.privacy')}
       </Typography>
+      <Preload name="Share" />
     </Page>
   );
 }

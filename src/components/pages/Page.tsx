@@ -10,11 +10,13 @@ import RoundButton from '../buttons/RoundButton';
 import ToastSlot from '../messages/ToastSlot';
 import Typography from '../text/Typography';
 
+type PageProps = { title: string; isWaiting?: boolean; children: ReactNode };
+
 const FADE = { position: 'absolute', top: 0, left: 0, right: 0, height: 12 } as const;
 const TOAST_GAP = 8;
 
 /** A pushed screen: Back and a large title, then content that fades as it scrolls under them. */
-export default function Page(props: { title: string; children: ReactNode }): ReactElement {
+export default function Page(props: PageProps): ReactElement {
   const insets = useSafeAreaInsets();
   const routes = useRoutes();
   const { palette, t } = useDisplay();
@@ -22,7 +24,14 @@ export default function Page(props: { title: string; children: ReactNode }): Rea
   return (
     <View className="flex-1" style={{ paddingTop: insets.top, backgroundColor: palette.page }}>
       <View className="w-full max-w-column flex-row items-center gap-3 self-center px-4 pt-2">
-        <RoundButton testID="back" icon="chevron-left" label={t('back')} onPress={routes.goBack} />
+        {!props.isWaiting && (
+          <RoundButton
+            testID="back"
+            icon="chevron-left"
+            label={t('back')}
+            onPress={routes.goBack}
+          />
+        )}
         <Typography role="heading" variant="title" maxScale={1.1} className="flex-1">
           {props.title}
         </Typography>

@@ -34,7 +34,11 @@ export default function DataSettings(): ReactElement {
         </Group>
       )}
       <Group>
-        <Row testID="open-share" text={t('share.title')} onPress={() => routes.navigate('Share')} />
+        <Row
+          testID="open-share"
+          text={t('share.title')}
+          onPress={() => routes.navigate('Share', {})}
+        />
         <Row testID="export-backup" text={t('settings.export')} onPress={handleExport} />
         <Row testID="import-backup" text={t('settings.import')} onPress={handleImport} />
         {hasReplaced && (

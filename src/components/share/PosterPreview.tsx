@@ -2,11 +2,11 @@ import { type ComponentType, type ReactElement, type ReactNode, type Ref, useMem
 import { PixelRatio, View } from 'react-native';
 import { G, Path, Rect, Svg, Text, TSpan } from 'react-native-svg';
 
-import type { Size } from '@/lib/types';
+import { useSize } from '@/hooks/useSize';
 import type { Poster } from '@/utils/poster/drawPoster';
 import type { SvgNode } from '@/utils/poster/svgNodes';
 
-type PosterPreviewProps = { poster: Poster; label: string; room: Size; ref: Ref<View> };
+type PosterPreviewProps = { poster: Poster; label: string; ref: Ref<View> };
 
 const IMAGE_PIXELS = 1080;
 
@@ -23,27 +23,27 @@ function draw(node: SvgNode | string, key: number): ReactNode {
 }
 
 /** It is laid out at the image's true pixels and scaled to fit, so a capture of it is sharp. */
-export default function PosterPreview({
-  poster,
-  label,
-  room,
-  ref
-}: PosterPreviewProps): ReactElement {
+export default function PosterPreview({ poster, label, ref }: PosterPreviewProps): ReactElement {
+  const [room, handleLayout] = useSize();
+
   const drawing = useMemo(() => draw(poster.drawing, 0), [poster]);
 
   const width = IMAGE_PIXELS / PixelRatio.get();
   const height = (width * poster.height) / poster.width;
-  const scale = Math.min(room.width / width, room.height / height);
-  const centred = { left: (room.width - width) / 2, top: (room.height - height) / 2 };
+  const fitted = room && {
+    left: (room.width - width) / 2,
+    top: (room.height - height) / 2,
+    transform: [{ scale: Math.min(room.width / width, room.height / height) }]
+  };
 
   return (
-    <View className="absolute inset-0 overflow-hidden">
+    <View className="flex-1 overflow-hidden" onLayout={handleLayout}>
       <View
         accessible
         role="img"
         aria-label={label}
         className="absolute"
-        style={{ ...centred, transform: [{ scale }] }}
+        style={fitted ?? { left: '100%' }}
       >
         <View
           ref={ref}

@@ -1,5 +1,5 @@
 import { useAtom, useAtomValue } from 'jotai';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { yearAtom } from '@/atoms/position';
@@ -12,10 +12,9 @@ import Segments from '../buttons/Segments';
 import WideButton from '../buttons/WideButton';
 import YearStepper from '../buttons/YearStepper';
 import Typography from '../text/Typography';
-import Measured from '../views/Measured';
 import PosterPreview from './PosterPreview';
 
-export default function ShareForm(): ReactElement {
+function ShareForm(): ReactElement {
   const { palette, t } = useDisplay();
 
   const [settings, change] = useAtom(settingsAtom);
@@ -30,16 +29,7 @@ export default function ShareForm(): ReactElement {
         className="min-h-[240px] flex-1 rounded-group p-2"
         style={{ backgroundColor: palette.hairline }}
       >
-        <Measured>
-          {(room) => (
-            <PosterPreview
-              ref={previewRef}
-              poster={poster}
-              label={t('share.preview', { year })}
-              room={room}
-            />
-          )}
-        </Measured>
+        <PosterPreview ref={previewRef} poster={poster} label={t('share.preview', { year })} />
       </View>
       <View className="gap-1">
         <Segments
@@ -74,3 +64,5 @@ export default function ShareForm(): ReactElement {
     </>
   );
 }
+
+export default memo(ShareForm);

@@ -1,5 +1,5 @@
 import { useStore } from 'jotai';
-import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 import { dayInSightAtom, jumpAtom } from '@/atoms/position';
 import type { Day, Month } from '@/lib/types';
@@ -43,6 +43,9 @@ export function useDayListScroll(rowHeight: number, height: number): DayListScro
   const [middle, setMiddle] = useState({ year: yearOf(drawnSpot.day) });
   const spot = useRef(drawnSpot);
 
+  // The first frame has only what is in sight.
+  const ahead = useDeferredValue(DRAWN_AHEAD, 0);
+
   const layout = useMemo(() => dayListLayout(middle.year, rowHeight), [middle, rowHeight]);
   const maxOffset = layout.height + END_PADDING - height;
   const initialOffset = offsetOf(drawnSpot);
@@ -72,8 +75,8 @@ export function useDayListScroll(rowHeight: number, height: number): DayListScro
 
   function nearMonths(offset: number): DayListScroll['near'] {
     return {
-      first: layout.monthAt(offset - DRAWN_AHEAD),
-      last: layout.monthAt(offset + height + DRAWN_AHEAD)
+      first: layout.monthAt(offset - ahead),
+      last: layout.monthAt(offset + height + ahead)
     };
   }
 
