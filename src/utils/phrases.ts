@@ -10,10 +10,13 @@ import type { Translate } from './translator';
 
 export const MOST_NAMES = 100;
 
-function titleList(t: Translate, occurrences: PlanOccurrence[]): string {
+/** A drag's label has three lines. */
+const MOST_NAMES_IN_DRAG = 6;
+
+function titleList(t: Translate, occurrences: PlanOccurrence[], most = MOST_NAMES): string {
   const plans = [...new Set(occurrences.map(({ plan }) => plan))];
-  const names = plans.slice(0, MOST_NAMES).map(({ title }) => shownTitle(title));
-  if (plans.length > MOST_NAMES) names.push(t('others', { count: plans.length - MOST_NAMES }));
+  const names = plans.slice(0, most).map(({ title }) => shownTitle(title));
+  if (plans.length > most) names.push(t('others', { count: plans.length - most }));
   if (names.length === 1) return names[0];
   return t('and', { first: names.slice(0, -1).join(', '), last: names[names.length - 1] });
 }
@@ -56,7 +59,7 @@ export const overlapNote = noteOn((t, range, busy) => {
 export const dragNote = noteOn((t, range, busy) => {
   const days = t('days', { count: dayCount(range) });
   if (busy.length === 0) return t('drag.free', { days });
-  return t('drag.overlap', { days, names: titleList(t, busy) });
+  return t('drag.overlap', { days, names: titleList(t, busy, MOST_NAMES_IN_DRAG) });
 });
 
 export function countdown(t: Translate, { start, end }: DayRange, today: Day): string {

@@ -130,3 +130,15 @@ test('the sheet fits a window that was resized', async ({ app }) => {
   await app.openSheet();
   await expect(app.cell('01-31')).toBeInViewport({ ratio: 0.99 });
 });
+
+test('the field leaves out marks that no one could see, and an untouched title keeps them', async ({
+  app
+}) => {
+  const title = `a${'\u0301'.repeat(3000)}`;
+  await app.open({ plans: [{ ...plan('marked', '01-09'), title }] });
+  await app.tap('bar-2027-01-marked', 'detail-edit');
+  await expect(app.get('plan-title')).toHaveValue(title.slice(0, 9));
+  await app.sheetSettled();
+  await app.tap('kind-concert', 'plan-save');
+  await expect.poll(app.storedPlans).toMatchObject([{ title, kind: 'concert' }]);
+});

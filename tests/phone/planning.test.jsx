@@ -82,3 +82,12 @@ test('the back button asks before it drops a changed draft', async () => {
   await press('confirm-no');
   expect(get('plan-title')).toHaveDisplayValue('Lisbon');
 });
+
+test('the waiting plan sheet says nothing until it is opened', async () => {
+  await launch();
+  await settle();
+  expect(has('plan-title')).toBe(true);
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  await press('add-plan');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(1);
+});

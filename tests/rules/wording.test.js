@@ -1,7 +1,7 @@
 import { createDateWording } from '@/utils/dateWording';
 import { freeRule } from '@/utils/freeDays';
 import { createOccurrenceLookup } from '@/utils/occurrences';
-import { countdown, overlapNote } from '@/utils/phrases';
+import { countdown, dragNote, overlapNote } from '@/utils/phrases';
 import { fitText } from '@/utils/textFit';
 import { createTranslator, STRINGS } from '@/utils/translator';
 
@@ -93,4 +93,10 @@ test('the countdown', () => {
 test('a cut title never ends inside an emoji', () => {
   for (let room = 10; room < 200; room += 3)
     expect(fitText('👨‍👩‍👧'.repeat(20), 10, room)).toMatch(/^(👨‍👩‍👧)*…$/);
+});
+
+test("a drag's label names six plans, and counts the rest", () => {
+  const days = range('03-01', '03-02');
+  const found = createOccurrenceLookup([...'ABCDEFGH'].map((title) => plan(title, '03-01')))(days);
+  expect(dragNote(t, days, found, freeRule(false))).toMatch(/A, B, C, D, E, F and 2 more$/);
 });

@@ -6,6 +6,7 @@ import type { DraftControl } from '@/hooks/plan/usePlanForm';
 import { useDisplay } from '@/hooks/useDisplay';
 import { KIND_ICONS } from '@/lib/theme';
 import { focusInput } from '@/platform/focus';
+import { drawableTitle } from '@/utils/titles';
 
 import Glyph from '../text/Glyph';
 import TextField from '../text/TextField';
@@ -45,7 +46,7 @@ function TitleField(props: TitleFieldProps): ReactElement {
         isWrong={fieldState.invalid}
         submitBehavior="submit"
         blurOnSubmit={false}
-        value={field.value}
+        value={drawableTitle(field.value)}
         className="flex-1 pl-12 pr-4"
         onChangeText={field.onChange}
         onSubmitEditing={onDone}

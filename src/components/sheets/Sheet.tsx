@@ -114,7 +114,9 @@ export default function Sheet(props: SheetProps): ReactElement {
             style={{ height: height - SHEET_HEADER_HEIGHT, paddingBottom: covered }}
           >
             {children}
-            {!hasRoomAbove && <ToastSlot isHidden={isLeaving} skipsEarlier className="pb-2" />}
+            {!hasRoomAbove && !isWaiting && (
+              <ToastSlot isHidden={isLeaving} skipsEarlier className="pb-2" />
+            )}
           </View>
         </SlidingPanel>
       </SheetHeadingContext>
