@@ -83,3 +83,18 @@ test('Share shows the year in view on each visit to Settings', async ({ app }) =
   await expect(app.get('poster-preview')).toBeInViewport({ ratio: 0.99 });
   await expect(app.get('poster-preview')).toContainText('Oslo');
 });
+
+for (const reducedMotion of ['no-preference', 'reduce']) {
+  test(`it rises after the screen has turned, with motion set to ${reducedMotion}`, async ({
+    app
+  }) => {
+    await app.page.emulateMedia({ reducedMotion });
+    await app.page.setViewportSize({ width: 844, height: 390 });
+    await app.open();
+    await waitUntilBuilt(app);
+    await app.page.setViewportSize({ width: 390, height: 844 });
+    await app.openSheet();
+    await expect(app.get('leaves-free-switch')).toBeInViewport({ ratio: 1 });
+    await expect(app.cell('01-31')).toBeInViewport();
+  });
+}

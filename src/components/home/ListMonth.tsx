@@ -5,7 +5,8 @@ import { Sticky } from '@/platform/sticky';
 import { monthRange, yearOfMonth } from '@/utils/days';
 import { countedDays, type FreeFilter } from '@/utils/freeDays';
 import { HEADING_HEIGHT } from '@/utils/month/dayListLayout';
-import { dayCount, intersection, partsWithin, totalDays } from '@/utils/ranges';
+import { monthHeight } from '@/utils/month/monthScale';
+import { intersection, partsWithin, totalDays } from '@/utils/ranges';
 import { partsByMonth, type StretchLookup } from '@/utils/stretches';
 
 import MonthBox from '../month/MonthBox';
@@ -32,7 +33,7 @@ function ListMonth({ stretchesIn, litFilter, showsYear, ...grid }: ListMonthProp
   );
 
   const top = grid.listTop - HEADING_HEIGHT;
-  const rowsHeight = dayCount(monthRange(month)) * scale.rowHeight;
+  const rowsHeight = monthHeight(month, scale);
   const counted = intersection(monthRange(month), countedDays(year, today));
 
   return (

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
-import { monthRange, monthsOfYear } from '@/utils/days';
+import { monthsOfYear } from '@/utils/days';
 import type { ColumnLayout } from '@/utils/month/columnLayout';
-import { dayCount } from '@/utils/ranges';
+import { monthHeight } from '@/utils/month/monthScale';
 
 import Tile from '../tiles/Tile';
 
@@ -13,11 +13,11 @@ type WallPaperProps = { year: number; layout: ColumnLayout };
 export default function WallPaper({ year, layout }: WallPaperProps): ReactElement[] {
   const { palette } = useDisplay();
 
-  const { width, rowHeight, radius } = layout.scale;
+  const { width, radius } = layout.scale;
 
   return monthsOfYear(year).map((month, column) => {
     const { x: left, y: top } = layout.cornerOf(month);
-    const height = dayCount(monthRange(month)) * rowHeight;
+    const height = monthHeight(month, layout.scale);
     const ground = { borderRadius: radius, backgroundColor: palette.group };
     return <Tile key={column} style={{ left, top, width, height, ...ground }} />;
   });

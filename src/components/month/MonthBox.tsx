@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
 import type { Month } from '@/lib/types';
-import { monthRange, monthToIso } from '@/utils/days';
+import { monthToIso } from '@/utils/days';
+import { monthHeight } from '@/utils/month/monthScale';
 import type { ScreenScale } from '@/utils/month/screenScales';
-import { dayCount } from '@/utils/ranges';
 
 import Tile from '../tiles/Tile';
 
@@ -26,8 +26,8 @@ export default function MonthBox({
 }: MonthBoxProps): ReactElement {
   const { palette } = useDisplay();
 
-  const { view, width, rowHeight, radius } = scale;
-  const height = dayCount(monthRange(month)) * rowHeight;
+  const { view, width, radius } = scale;
+  const height = monthHeight(month, scale);
 
   // Year has its ground underneath. In the Day list, clipping would unstick a browser's labels.
   const backgroundColor = view === 'year' ? undefined : palette.group;

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +8,6 @@ import { useDisplay } from '@/hooks/useDisplay';
 import { useGuardedPress } from '@/hooks/useGuardedPress';
 import { useKeyboardCover } from '@/hooks/useKeyboardCover';
 import { SHEET_SLIDE_MS, useSheetDismissal } from '@/hooks/useSheetDismissal';
-import { useSheetRise } from '@/hooks/useSheetRise';
 import { STOPS_TOUCHES } from '@/lib/theme';
 import { keepTabWithin } from '@/platform/focus';
 import { useScreenSize } from '@/platform/screenSize';
@@ -20,6 +19,7 @@ import SheetHeader, {
   type SheetHeading,
   SheetHeadingContext
 } from './SheetHeader';
+import SheetRise from './SheetRise';
 import SheetScrim from './SheetScrim';
 import SlidingPanel from './SlidingPanel';
 
@@ -57,11 +57,12 @@ export default function Sheet(props: SheetProps): ReactElement {
   const { palette, textScale, reducesMotion } = useDisplay();
   const covered = useKeyboardCover();
   const { sheetRef, isLeaving, dismiss } = useSheetDismissal(questionBeforeLeaving);
-  const { firstIndex, handleMove } = useSheetRise(sheetRef, isWaiting);
 
   const handleTapOutside = useGuardedPress(dismiss);
 
   const areaRef = useRef<View>(null);
+
+  const [hasWaited] = useState(isWaiting);
 
   const topGap = insets.top + clamp((screen.height - 640) / 8, 6, 24);
   const wanted = SHEET_HEADER_HEIGHT + contentHeight * textScale + insets.bottom;
@@ -70,11 +71,6 @@ export default function Sheet(props: SheetProps): ReactElement {
   const hasRoomAbove = screen.height - insets.top - height >= TOAST_ROOM * textScale;
 
   useEffect(() => (areaRef.current ? keepTabWithin(areaRef.current) : undefined), []);
-
-  function handleChange(index: number): void {
-    handleMove();
-    if (index === 0) onRisen?.();
-  }
 
   return (
     <View
@@ -97,7 +93,7 @@ export default function Sheet(props: SheetProps): ReactElement {
       >
         <SlidingPanel
           ref={sheetRef}
-          index={firstIndex}
+          index={hasWaited ? -1 : 0}
           isHidden={isWaiting}
           snapPoints={snapPoints}
           animateOnMount={!reducesMotion}
@@ -105,8 +101,7 @@ export default function Sheet(props: SheetProps): ReactElement {
           handleComponent={SheetHeader}
           backdropComponent={SheetScrim}
           color={palette.sheet}
-          onAnimate={handleMove}
-          onChange={handleChange}
+          onChange={(index) => index === 0 && onRisen?.()}
           onClose={dismiss}
         >
           <View
@@ -118,6 +113,7 @@ export default function Sheet(props: SheetProps): ReactElement {
               <ToastSlot isHidden={isLeaving} skipsEarlier className="pb-2" />
             )}
           </View>
+          {hasWaited && !isWaiting && !isLeaving && <SheetRise />}
         </SlidingPanel>
       </SheetHeadingContext>
       {hasRoomAbove && (

@@ -1,5 +1,6 @@
-import type { Day, DayRange, PlanOccurrence, Rect } from '@/lib/types';
+import type { Day, DayRange, Month, PlanOccurrence, Rect } from '@/lib/types';
 
+import { monthRange } from '../days';
 import { dayCount } from '../ranges';
 import type { BarLabel, LabelRule } from './barLabel';
 
@@ -55,6 +56,10 @@ export type Span = { left: number; right: number };
 export function rowsRect(days: DayRange, firstDay: Day, scale: MonthScale): Rect {
   const top = (days.start - firstDay) * scale.rowHeight;
   return { left: 0, top, width: scale.width, height: dayCount(days) * scale.rowHeight };
+}
+
+export function monthHeight(month: Month, scale: MonthScale): number {
+  return dayCount(monthRange(month)) * scale.rowHeight;
 }
 
 /** The space above and below a bar's ends. */
