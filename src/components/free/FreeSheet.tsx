@@ -59,9 +59,10 @@ export function FreeSheet({ height, isShown }: FreeSheetProps): ReactElement {
   return (
     <SlidingPanel
       ref={sheetRef}
+      room={height}
       snapPoints={snapPoints}
       isHidden={!isShown}
-      animateOnMount={false}
+      rises
       handleComponent={FreeSheetHandle}
       color={palette.group}
       onAnimate={(_, to) => setStop(Math.max(to, stop))}

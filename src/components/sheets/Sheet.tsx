@@ -1,13 +1,12 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { Pressable, View } from 'react-native';
-import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Question } from '@/atoms/messages';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useGuardedPress } from '@/hooks/useGuardedPress';
 import { useKeyboardCover } from '@/hooks/useKeyboardCover';
-import { SHEET_SLIDE_MS, useSheetDismissal } from '@/hooks/useSheetDismissal';
+import { useSheetDismissal } from '@/hooks/useSheetDismissal';
 import { STOPS_TOUCHES } from '@/lib/theme';
 import { keepTabWithin } from '@/platform/focus';
 import { useScreenSize } from '@/platform/screenSize';
@@ -19,7 +18,6 @@ import SheetHeader, {
   type SheetHeading,
   SheetHeadingContext
 } from './SheetHeader';
-import SheetRise from './SheetRise';
 import SheetScrim from './SheetScrim';
 import SlidingPanel from './SlidingPanel';
 
@@ -35,8 +33,6 @@ type SheetProps = SheetHeading & {
   onRisen?: () => void;
   children: ReactNode;
 };
-
-const SLIDE = { duration: SHEET_SLIDE_MS, easing: Easing.out(Easing.exp) };
 
 /** A toast of four lines, with its margins. With less room above it, a sheet takes the toast in. */
 const TOAST_ROOM = 120;
@@ -54,15 +50,13 @@ export default function Sheet(props: SheetProps): ReactElement {
   } = props;
   const screen = useScreenSize();
   const insets = useSafeAreaInsets();
-  const { palette, textScale, reducesMotion } = useDisplay();
+  const { palette, textScale } = useDisplay();
   const covered = useKeyboardCover();
   const { sheetRef, isLeaving, dismiss } = useSheetDismissal(questionBeforeLeaving);
 
   const handleTapOutside = useGuardedPress(dismiss);
 
   const areaRef = useRef<View>(null);
-
-  const [hasWaited] = useState(isWaiting);
 
   const topGap = insets.top + clamp((screen.height - 640) / 8, 6, 24);
   const wanted = SHEET_HEADER_HEIGHT + contentHeight * textScale + insets.bottom;
@@ -93,11 +87,10 @@ export default function Sheet(props: SheetProps): ReactElement {
       >
         <SlidingPanel
           ref={sheetRef}
-          index={hasWaited ? -1 : 0}
+          rises={!isWaiting && !isLeaving}
           isHidden={isWaiting}
+          room={screen.height}
           snapPoints={snapPoints}
-          animateOnMount={!reducesMotion}
-          animationConfigs={SLIDE}
           handleComponent={SheetHeader}
           backdropComponent={SheetScrim}
           color={palette.sheet}
@@ -113,7 +106,6 @@ export default function Sheet(props: SheetProps): ReactElement {
               <ToastSlot isHidden={isLeaving} skipsEarlier className="pb-2" />
             )}
           </View>
-          {hasWaited && !isWaiting && !isLeaving && <SheetRise />}
         </SlidingPanel>
       </SheetHeadingContext>
       {hasRoomAbove && (

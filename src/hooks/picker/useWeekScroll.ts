@@ -1,4 +1,4 @@
-import { type RefObject, useLayoutEffect, useRef, useState } from 'react';
+import { type RefObject, startTransition, useLayoutEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 import type { Day, DayRange, Month } from '@/lib/types';
@@ -109,8 +109,12 @@ export function useWeekScroll(grid: WeekGrid, rowHeight: number, opening: DayRan
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A keyboard can leave it no room.
     if (layout.height < rowHeight) return;
-    setHeight(layout.height);
-    setOpeningHeight((first) => first ?? layout.height);
+
+    // The sheet is rising, and must not stop for the weeks that this adds.
+    startTransition(() => {
+      setHeight(layout.height);
+      setOpeningHeight((first) => first ?? layout.height);
+    });
   }
 
   return {
