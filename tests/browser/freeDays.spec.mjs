@@ -56,7 +56,7 @@ test('the sheet pulls up, and a row lowers it and brings its stretch into sight'
   await app.open({ plans: FAMILY });
   await app.tap('free-toggle');
   await expect(app.get('free-grabber')).toBeInViewport();
-  await app.get('free-grabber').tap({ trial: true });
+  await app.atRest('free-grabber');
   const low = await app.centre('free-grabber');
   await app.finger.swipe(low, { x: low.x, y: 200 });
   await expect(app.get('stretch-2027-06-07')).toBeInViewport();

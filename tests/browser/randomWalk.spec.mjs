@@ -85,7 +85,7 @@ for (const seed of [11, 2027]) {
       },
       async drag() {
         const made = newPlan();
-        await app.get('add-plan').tap({ trial: true });
+        await app.atRest('add-plan');
         await app.dragDays(made.endDate, made.startDate);
         await app.save(made.title, made.kind);
         model = [...model, made];

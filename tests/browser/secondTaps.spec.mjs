@@ -121,7 +121,7 @@ for (const [name, [testId, steps, { viewport, ...stored } = {}]] of Object.entri
       }, before);
       await app.page.reload();
       for (const step of steps) await step(app);
-      await app.get(testId).tap({ trial: true });
+      await app.atRest(testId);
       const untouched = { ...(await stateOf(app)), handedOver: (handedOver = 0) };
       await tapAt(app, Array(count).fill(await app.centre(testId)), intervalMs);
       const outcome = { ...(await stateOf(app)), handedOver };
@@ -139,7 +139,7 @@ for (const [name, [testId, steps, { viewport, ...stored } = {}]] of Object.entri
 test('a Paywall that is closing takes no second purchase', async ({ app }) => {
   await app.open(FULL);
   for (const step of AT_PAYWALL) await step(app);
-  await app.get('buy-weekly').tap({ trial: true });
+  await app.atRest('buy-weekly');
   await tapAt(app, [await app.centre('buy-weekly'), await app.centre('buy-lifetime')], 40);
   expect(await app.stored('purchase')).toMatchObject({ status: 'subscribed' });
 });
@@ -147,7 +147,7 @@ test('a Paywall that is closing takes no second purchase', async ({ app }) => {
 test('a detail that is closing takes no tap on Delete', async ({ app }) => {
   await app.open({ plans: PLANS });
   await app.tap('bar-2027-01-A');
-  await app.get('back').tap({ trial: true });
+  await app.atRest('back');
   await tapAt(app, [await app.centre('back'), await app.centre('detail-delete')], 10);
   expect((await stateOf(app)).open).toEqual([]);
 });

@@ -7,7 +7,7 @@ const remove = (app, id) => app.tap(`bar-2027-01-${id}`, 'detail-delete', 'confi
 
 /** The buttons of a screen that lie under the toast, as far as they can be seen at all. */
 async function buttonsUnderToast(app, screen) {
-  await app.get('toast-close').tap({ trial: true });
+  await app.atRest('toast-close');
   return app.get('toast-box').evaluate((toast, testId) => {
     const box = toast.getBoundingClientRect();
     const area = testId ? document.querySelector(`[data-testid="${testId}"]`) : document;
@@ -115,6 +115,6 @@ test('on Home the toast stands clear of the free days, low or raised', async ({ 
   await app.tap('free-toggle');
   expect(await buttonsUnderToast(app)).toEqual([]);
   await app.tap('free-grabber');
-  await app.get('free-yearly-switch').tap({ trial: true });
+  await app.atRest('free-yearly-switch');
   expect(await buttonsUnderToast(app)).toEqual([]);
 });

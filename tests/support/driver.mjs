@@ -7,6 +7,15 @@ const NOW = '2027-01-06T10:00:00Z';
 
 const withYear = (date) => (date.length === 5 ? `2027-${date}` : date);
 
+// Playwright's own check counts real frames, but a slide follows the page's clock, which can lag.
+async function untilStill(node) {
+  let top;
+  do {
+    top = node.getBoundingClientRect().top;
+    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  } while (top !== node.getBoundingClientRect().top);
+}
+
 /** Drives the app as a person would. Dates without a year are in 2027. */
 export async function createDriver(page) {
   const finger = await createFinger(page);
@@ -31,8 +40,17 @@ export async function createDriver(page) {
       await app.all('month-').first().waitFor();
     },
 
+    /** Waits until it can be tapped and has stopped sliding. */
+    async atRest(testId) {
+      await get(testId).tap({ trial: true });
+      await get(testId).evaluate(untilStill);
+    },
+
     async tap(...testIds) {
-      for (const testId of testIds) await get(testId).tap();
+      for (const testId of testIds) {
+        await app.atRest(testId);
+        await get(testId).tap();
+      }
     },
 
     pick: (...dates) => app.tap(...dates.map((date) => `pick-${withYear(date)}`)),
@@ -66,7 +84,7 @@ export async function createDriver(page) {
 
     async sheetSettled() {
       await expect(get('plan-save')).toBeInViewport();
-      await get('plan-save').tap({ trial: true });
+      await app.atRest('plan-save');
     },
 
     async jumpTo(month) {
