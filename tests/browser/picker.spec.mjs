@@ -157,6 +157,19 @@ test('days are labelled buttons, and the summary is announced', async ({ app }) 
   );
 });
 
+test("a drag is drawn at once, and the days' labels follow when it ends", async ({ app }) => {
+  await openPicker(app);
+  await app.finger.hold(await pointOf(app, '01-04'));
+  await app.finger.moveTo(await pointOf(app, '01-13'));
+  await expect(app.all('range-band')).toHaveCount(2);
+  await expect(app.cell('01-05')).toHaveCSS('color', 'rgb(0, 0, 0)');
+  await expect(app.cell('01-13')).toHaveCSS('color', 'rgb(255, 255, 255)');
+  await expect(app.cell('01-12')).toHaveAccessibleName('Tuesday 12 January 2027');
+  await app.finger.up();
+  await expect(app.cell('01-12')).toHaveAccessibleName('Tuesday 12 January 2027, In the range');
+  await expect(app.cell('01-13')).toHaveAccessibleName('Wednesday 13 January 2027, End');
+});
+
 test('arrows move, Enter and Space pick, and focus is never lost', async ({ app }) => {
   const { keyboard } = app.page;
   await openPicker(app);

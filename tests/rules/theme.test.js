@@ -27,7 +27,7 @@ const TEXT_ON = {
   group: ['text', 'second', 'past', 'accent', 'free', 'danger'],
   weekend: ['text', 'second', 'past', 'accent', 'free'],
   freeTint: ['text', 'free'],
-  accentTint: ['text'],
+  accentTint: ['text', 'second'],
   accent: ['onAccent'],
   free: ['onAccent']
 };

@@ -1,24 +1,24 @@
 import { memo, type ReactElement } from 'react';
 
 import { useDisplay } from '@/hooks/useDisplay';
-import { type ColorName, FONTS } from '@/lib/theme';
 import type { Day } from '@/lib/types';
 import { moveFocusTo } from '@/platform/focus';
 import { BLOCKS_SCROLL } from '@/platform/touchGuard';
-import { dayOfMonth, isWeekend, toIso } from '@/utils/days';
-import type { PickerMetrics } from '@/utils/picker/pickerMetrics';
+import { dayOfMonth, toIso } from '@/utils/days';
 
 import TileTextButton from '../tiles/TileTextButton';
+import type { DayTone, WeekStyles } from './weekStyles';
 
 export type DayRole = 'start' | 'end' | 'only' | 'inRange';
 
 type PickerDayProps = {
   day: Day;
   column: number;
-  metrics: PickerMetrics;
+  styles: WeekStyles;
 
   /** The titles of the day's plans, for its label. */
   titles: string;
+  tone: DayTone;
   role?: DayRole;
   isTabStop: boolean;
   takesFocus: boolean;
@@ -27,10 +27,9 @@ type PickerDayProps = {
 };
 
 function PickerDay(props: PickerDayProps): ReactElement {
-  const { day, column, metrics, titles, role, isTabStop, takesFocus, onTap, onFocus } = props;
-  const { palette, dates, today, t } = useDisplay();
+  const { day, column, styles, titles, tone, role, isTabStop, takesFocus, onTap, onFocus } = props;
+  const { dates, today, t } = useDisplay();
 
-  const { cellWidth, rowHeight, bandTop, bandHeight, fontSize } = metrics;
   const isHandle = role !== undefined && role !== 'inRange';
   const label = [
     dates.full(day),
@@ -39,12 +38,6 @@ function PickerDay(props: PickerDayProps): ReactElement {
     role && t(`picker.${role}`)
   ];
 
-  function color(): ColorName {
-    if (role) return isHandle ? 'onAccent' : 'text';
-    if (day <= today) return day < today ? 'past' : 'accent';
-    return isWeekend(day) ? 'second' : 'text';
-  }
-
   return (
     <TileTextButton
       ref={takesFocus ? moveFocusTo : undefined}
@@ -52,18 +45,7 @@ function PickerDay(props: PickerDayProps): ReactElement {
       label={label.filter(Boolean).join(', ')}
       aria-selected={role !== undefined}
       tabIndex={isTabStop ? 0 : -1}
-      style={{
-        ...(isHandle && BLOCKS_SCROLL),
-        left: column * cellWidth,
-        width: cellWidth,
-        height: rowHeight,
-        paddingBottom: rowHeight - bandHeight - bandTop * 2,
-        fontFamily: day < today && !role ? FONTS.medium : FONTS.bold,
-        fontSize,
-        lineHeight: bandHeight + bandTop * 2,
-        textAlign: 'center',
-        color: palette[color()]
-      }}
+      style={[styles.day, styles.columns[column], styles[tone], isHandle && BLOCKS_SCROLL]}
       onPress={() => onTap(day)}
       onFocus={() => onFocus(day)}
     >

@@ -1,8 +1,8 @@
 import { memo, type ReactElement, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
 import type { Day, DayRange, PlanOccurrence } from '@/lib/types';
+import { isWeekend } from '@/utils/days';
 import { sequence } from '@/utils/numbers';
 import type { OccurrenceLookup } from '@/utils/occurrences';
 import { MOST_NAMES } from '@/utils/phrases';
@@ -16,13 +16,19 @@ import PickerDay, { type DayRole } from './PickerDay';
 import PickerMonthName from './PickerMonthName';
 import PlanLines from './PlanLines';
 import RangeBand from './RangeBand';
+import TodayRing from './TodayRing';
+import type { DayTone, WeekStyles } from './weekStyles';
 
 type PickerWeekProps = {
   row: number;
   grid: WeekGrid;
   metrics: PickerMetrics;
+  styles: WeekStyles;
   lookup: OccurrenceLookup;
   range: DayRange | null;
+
+  /** The range that the days' labels tell of. It stays as it was while a drag lasts. */
+  settled: DayRange | null;
   saved: DayRange | null;
   tabStop?: Day;
 
@@ -41,6 +47,14 @@ function roleOf(day: Day, range: DayRange | null): DayRole | undefined {
   return day === range.end ? 'end' : 'inRange';
 }
 
+function toneOf(day: Day, range: DayRange | null, today: Day): DayTone {
+  if (day === range?.start || day === range?.end) return 'handle';
+
+  // The colours of today and of past days are too faint on the band.
+  if (day <= today && !(range && covers(range, day))) return day < today ? 'past' : 'today';
+  return isWeekend(day) ? 'weekend' : 'usual';
+}
+
 function titlesByColumn(occurrences: PlanOccurrence[], weekStart: Day): string[] {
   return sequence(weekStart, weekStart + 6).map((day) =>
     occurrences
@@ -52,26 +66,16 @@ function titlesByColumn(occurrences: PlanOccurrence[], weekStart: Day): string[]
 }
 
 function PickerWeek(props: PickerWeekProps): ReactElement {
-  const { row, grid, metrics, lookup, range, saved, tabStop, takesFocus, hidesName, ...handlers } =
-    props;
+  const { row, grid, metrics, styles, lookup, range, settled, saved } = props;
+  const { tabStop, takesFocus, hidesName, onTap, onFocus } = props;
   const { palette, today } = useDisplay();
 
   const { month, weekStart, days, namesMonth } = useMemo(() => grid.rowAt(row), [grid, row]);
   const occurrences = useMemo(() => (days ? lookup(days) : []), [days, lookup]);
   const titles = useMemo(() => titlesByColumn(occurrences, weekStart), [occurrences, weekStart]);
 
-  const { width, cellWidth, rowHeight, bandTop, bandHeight } = metrics;
-
   return (
-    <Tile
-      style={{
-        top: row * rowHeight,
-        width,
-        height: rowHeight,
-        borderBottomWidth: StyleSheet.hairlineWidth,
-        borderColor: palette.hairline
-      }}
-    >
+    <Tile style={[styles.row, { top: row * metrics.rowHeight }]}>
       {namesMonth && !hidesName && (
         <PickerMonthName
           month={month}
@@ -101,31 +105,20 @@ function PickerWeek(props: PickerWeekProps): ReactElement {
               }}
             />
           )}
-          {covers(days, today) && (
-            <Tile
-              testID="picker-today"
-              style={{
-                left: (today - weekStart + 0.5) * cellWidth - bandHeight / 2,
-                top: bandTop,
-                width: bandHeight,
-                height: bandHeight,
-                borderRadius: bandHeight / 2,
-                borderWidth: 2,
-                borderColor: palette.accent
-              }}
-            />
-          )}
+          {covers(days, today) && <TodayRing column={today - weekStart} metrics={metrics} />}
           {sequence(days.start, days.end).map((day) => (
             <PickerDay
               key={day}
               day={day}
               column={day - weekStart}
-              metrics={metrics}
+              styles={styles}
               titles={titles[day - weekStart]}
-              role={roleOf(day, range)}
+              tone={toneOf(day, range, today)}
+              role={roleOf(day, settled)}
               isTabStop={day === tabStop}
               takesFocus={takesFocus && day === tabStop}
-              {...handlers}
+              onTap={onTap}
+              onFocus={onFocus}
             />
           ))}
         </>
@@ -136,7 +129,9 @@ function PickerWeek(props: PickerWeekProps): ReactElement {
 
 function looksSame(one: PickerWeekProps, other: PickerWeekProps): boolean {
   return (Object.keys(one) as (keyof PickerWeekProps)[]).every((key) =>
-    key === 'range' || key === 'saved' ? isSameRange(one[key], other[key]) : one[key] === other[key]
+    key === 'range' || key === 'settled' || key === 'saved'
+      ? isSameRange(one[key], other[key])
+      : one[key] === other[key]
   );
 }
 

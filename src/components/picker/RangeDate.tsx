@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useDisplay } from '@/hooks/useDisplay';
 import type { Day } from '@/lib/types';
@@ -37,19 +36,15 @@ function RangeDate(props: RangeDateProps): ReactElement {
       className="h-11 min-w-11 shrink justify-center"
       onPress={() => onAsk(end)}
     >
-      <View
-        className="min-h-8 justify-center rounded-[10px] px-1.5"
+      <Typography
+        variant={isOffer && variant === 'heading' ? 'date' : variant}
+        color={isNext ? 'onAccent' : isOffer ? 'past' : 'accent'}
+        maxScale={1}
+        className="overflow-hidden rounded-[10px] px-1.5 py-1 text-center"
         style={{ backgroundColor: isNext ? palette.accent : palette.group }}
       >
-        <Typography
-          variant={isOffer && variant === 'heading' ? 'date' : variant}
-          color={isNext ? 'onAccent' : isOffer ? 'past' : 'accent'}
-          maxScale={1}
-          className="text-center"
-        >
-          {text}
-        </Typography>
-      </View>
+        {text}
+      </Typography>
     </Touchable>
   );
 }

@@ -11,18 +11,15 @@ import { useSteadyHandler } from '@/hooks/useSteadyHandler';
 import type { DayRange, Month } from '@/lib/types';
 import { moveFocusTo } from '@/platform/focus';
 import { FIRST_MONTH, firstDayOf, LAST_MONTH } from '@/utils/days';
-import { firstYearOf } from '@/utils/draft';
 import { clamp } from '@/utils/numbers';
 import { pickerMetrics } from '@/utils/picker/pickerMetrics';
-import { endSetByTap, type RangeEnd } from '@/utils/picker/rangeChoice';
+import type { RangeEnd } from '@/utils/picker/rangeChoice';
 import { createWeekGrid } from '@/utils/picker/weekRows';
-import { dayCount, isSameRange, singleDay } from '@/utils/ranges';
+import { singleDay } from '@/utils/ranges';
 
+import ChoiceHeader from './ChoiceHeader';
 import JumpPanel from './JumpPanel';
 import MonthBar from './MonthBar';
-import QuickChoices from './QuickChoices';
-import RangeNote from './RangeNote';
-import RangeSummary from './RangeSummary';
 import WeekdayLetters from './WeekdayLetters';
 import WeekList from './WeekList';
 
@@ -49,7 +46,7 @@ const NARROW = 320;
 /** Start and end in one step: one calendar, always open, under a summary of the choice. */
 export default function RangePicker(props: RangePickerProps): ReactElement {
   const { initialRange, isEditing, isYearly, since, fault, width, isShort } = props;
-  const { palette, firstWeekday, textScale, today } = useDisplay();
+  const { palette, firstWeekday, textScale } = useDisplay();
   const lookup = useOtherPlans(props.planId);
 
   const monthButtonRef = useRef<View>(null);
@@ -62,17 +59,10 @@ export default function RangePicker(props: RangePickerProps): ReactElement {
     [width, isShort, textScale]
   );
   const habit = isYearly ? 'yearly' : initialRange ? 'move' : 'restart';
-  const opensWithOneDay = !isEditing && initialRange !== null && dayCount(initialRange) === 1;
-  const [choice, act] = useRangeChoice(
-    { range: initialRange, awaits: opensWithOneDay ? 'secondDay' : undefined },
-    habit,
-    props.onChange
-  );
-  const { range } = choice;
-  const saved = isEditing && !isSameRange(range, initialRange) ? initialRange : null;
+  const [choiceAtom, act] = useRangeChoice(initialRange, isEditing, habit, props.onChange);
   const opening = initialRange ?? singleDay(firstDayOf(props.openingMonth));
   const scroll = useWeekScroll(grid, metrics.rowHeight, opening);
-  const chooseQuickly = useQuickChoice(lookup, choice, scroll, act);
+  const chooseQuickly = useQuickChoice(lookup, choiceAtom, scroll, act);
 
   useBackAction(isJumping, closeJumpPanel);
 
@@ -95,11 +85,11 @@ export default function RangePicker(props: RangePickerProps): ReactElement {
   const handleSet = useSteadyHandler((chosen: DayRange | null): void => {
     moveFocusTo(monthButtonRef.current);
     act({ type: 'set', range: chosen });
-    if (chosen && chosen === saved) scroll.reveal(chosen);
+    if (chosen && chosen === initialRange) scroll.reveal(chosen);
   });
 
   const handleAsk = useSteadyHandler((end: RangeEnd): void => {
-    act({ type: 'ask', end });
+    const { range } = act({ type: 'ask', end });
     setIsJumping(false);
     if (range) scroll.reveal(singleDay(range[end]));
   });
@@ -114,31 +104,18 @@ export default function RangePicker(props: RangePickerProps): ReactElement {
       className="flex-1 overflow-hidden rounded-group"
       style={{ backgroundColor: palette.group }}
     >
-      <RangeSummary
-        range={range}
-        nextEnd={endSetByTap(choice, habit)}
+      <ChoiceHeader
+        choiceAtom={choiceAtom}
+        habit={habit}
+        lookup={lookup}
+        since={since}
+        fault={fault}
         isNarrow={width < NARROW}
+        isBrief={isJumping && isShort}
         onAsk={handleAsk}
+        onSet={handleSet}
+        onChoose={handleQuickChoice}
       />
-      {/* On a short screen, the month panel needs their room. */}
-      {!(isJumping && isShort) && (
-        <>
-          <RangeNote
-            choice={choice}
-            lookup={lookup}
-            firstYear={isYearly ? firstYearOf({ since, range }, today) : undefined}
-            fault={fault}
-            saved={saved}
-            onSet={handleSet}
-          />
-          <QuickChoices
-            other={choice.other}
-            isNarrow={width < NARROW}
-            onSet={handleSet}
-            onChoose={handleQuickChoice}
-          />
-        </>
-      )}
       <MonthBar
         buttonRef={monthButtonRef}
         month={scroll.shownMonth}
@@ -153,8 +130,7 @@ export default function RangePicker(props: RangePickerProps): ReactElement {
           metrics={metrics}
           scroll={scroll}
           lookup={lookup}
-          choice={choice}
-          saved={saved}
+          choiceAtom={choiceAtom}
           isCovered={isJumping}
           onAction={act}
         />

@@ -63,7 +63,7 @@ export default function RangeSummary(props: RangeSummaryProps): ReactElement {
         {isOneDay ? ' ' : '–'}
       </Typography>
       {dateButton('end')}
-      <Typography variant="control" maxScale={1} className="ml-auto pl-1">
+      <Typography variant="control" maxScale={1} className="ml-auto shrink-0 pl-1">
         {t('days', { count: dayCount(range) })}
       </Typography>
     </View>

@@ -7,16 +7,15 @@ import { firstDayOf } from '@/utils/days';
 import { busyOnly } from '@/utils/freeDays';
 import type { OccurrenceLookup } from '@/utils/occurrences';
 import { nextFree, type QuickChoice } from '@/utils/picker/nextFree';
-import type { RangeChoice } from '@/utils/picker/rangeChoice';
 
 import { useSteadyHandler } from '../useSteadyHandler';
-import type { ChoiceHandler } from './useRangeChoice';
+import type { ChoiceAtom, ChoiceHandler } from './useRangeChoice';
 import type { WeekScroll } from './useWeekScroll';
 
 /** Searches on from the last answer or, once the user has moved, from the month in view. */
 export function useQuickChoice(
   lookup: OccurrenceLookup,
-  choice: RangeChoice,
+  choiceAtom: ChoiceAtom,
   scroll: WeekScroll,
   act: ChoiceHandler
 ): (kind: QuickChoice) => void {
@@ -24,6 +23,7 @@ export function useQuickChoice(
   const last = useRef<{ kind: QuickChoice; moves: number }>(null);
 
   return useSteadyHandler((kind: QuickChoice): void => {
+    const { choice } = store.get(choiceAtom);
     const goesOn = last.current?.kind === kind && last.current.moves === scroll.moves.current;
     const from =
       goesOn && choice.isAnswer && choice.range
